@@ -1,0 +1,19 @@
+import { utc } from '@date-fns/utc';
+import { format } from 'date-fns/format';
+
+/** Formats an ISO time with a date-fns `pattern` in UTC, whatever the device's time zone. */
+export function formatUtc(isoTime: string, pattern: string): string {
+  return format(isoTime, pattern, { in: utc });
+}
+
+const MINUTE_MS = 60_000;
+
+/** Formats the time from `isoTime` to `nowMs`, such as "5 min ago". */
+export function formatElapsedTime(isoTime: string, nowMs: number): string {
+  const minuteCount = Math.floor((nowMs - Date.parse(isoTime)) / MINUTE_MS);
+  const hourCount = Math.floor(minuteCount / 60);
+  if (minuteCount < 1) return 'Just now';
+  if (hourCount < 1) return `${minuteCount} min ago`;
+  if (hourCount < 24) return `${hourCount} h ago`;
+  return `${Math.floor(hourCount / 24)} d ago`;
+}
