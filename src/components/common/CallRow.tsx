@@ -1,0 +1,87 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Call } from '../../utils/call';
+import { DIRECTION_ADJECTIVES, formatRunRatio } from '../../utils/callText';
+import { TIMEFRAME_LABELS } from '../../utils/candle';
+import { formatElapsedTime } from '../../utils/dateFormat';
+import { SPACING } from '../../utils/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export const CALL_ROW_HEIGHT = 56;
+
+interface CallRowProps {
+  call: Call;
+  nowMs: number;
+  onPress: (call: Call) => void;
+}
+
+export const CallRow = memo(function CallRow({ call, nowMs, onPress }: CallRowProps): ReactElement {
+  const guessText = `Called ${DIRECTION_ADJECTIVES[call.guess]}`;
+  const actualText = `Went ${DIRECTION_ADJECTIVES[call.actual]}`;
+  const details = `${TIMEFRAME_LABELS[call.timeframe]} · ${formatElapsedTime(call.at, nowMs)}`;
+  const ratio = formatRunRatio(call);
+  return (
+    <Touchable
+      aria-label={[
+        call.correct ? 'Right' : 'Wrong',
+        guessText,
+        actualText,
+        ratio,
+        call.sourceName,
+        details,
+      ].join('. ')}
+      accessibilityHint="Opens the chart of this call"
+      onPress={() => onPress(call)}
+      style={styles.row}
+    >
+      <Icon
+        glyph={call.correct ? CircleCheck : CircleX}
+        color={call.correct ? 'bull' : 'bear'}
+        size={22}
+      />
+      <View style={styles.text}>
+        <AppText color="textMuted">
+          <AppText variant="bodyStrong">{guessText}</AppText> · {actualText}
+        </AppText>
+        <View style={styles.details}>
+          <AppText
+            variant="secondary"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.sourceName}
+          >
+            {call.sourceName}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.time}>
+            · {details}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" style={styles.ratio}>
+            {ratio}
+          </AppText>
+        </View>
+      </View>
+      <Icon glyph={ChevronRight} color="textMuted" size={16} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: CALL_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1, paddingLeft: SPACING.xs },
+  details: { flexDirection: 'row', gap: SPACING.xs },
+  sourceName: { flexShrink: 100 },
+  time: { flexShrink: 1 },
+  ratio: { marginLeft: 'auto' },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Drill } from '../../hooks/useDrill';
+import { useLayout } from '../../hooks/useLayout';
+import { SPACING } from '../../utils/theme';
+import { RevealCard } from '../reveal/RevealCard';
+import { CallButtons } from './CallButtons';
+import { CallPrompt } from './CallPrompt';
+import { EndNotice } from './EndNotice';
+import { NextButton } from './NextButton';
+import { ResultsStrip } from './ResultsStrip';
+
+const PANEL_HEIGHT = 256;
+const SHORT_PANEL_HEIGHT = 220;
+const MAXIMUM_WINDOW_FRACTION = 0.58;
+
+interface BottomPanelProps {
+  drill: Drill;
+  showsResults?: boolean;
+}
+
+/** The prompt or reveal above its controls. Its height is the same in every phase. */
+export function BottomPanel({ drill, showsResults }: BottomPanelProps): ReactElement {
+  const { height, fontScale, isShort } = useLayout();
+  const preferredHeight = (isShort ? SHORT_PANEL_HEIGHT : PANEL_HEIGHT) * Math.max(1, fontScale);
+  return (
+    <View
+      style={[
+        styles.panel,
+        isShort && styles.shortPanel,
+        { height: Math.min(preferredHeight, height * MAXIMUM_WINDOW_FRACTION) },
+      ]}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {drill.phase === 'reveal' ? (
+          <RevealCard call={drill.call} candle={drill.candle} />
+        ) : (
+          <>
+            {showsResults && <ResultsStrip />}
+            <View style={styles.message}>
+              {drill.phase === 'call' ? <CallPrompt /> : <EndNotice />}
+            </View>
+          </>
+        )}
+      </ScrollView>
+      {drill.phase === 'call' ? (
+        <CallButtons />
+      ) : (
+        <NextButton key={drill.phase} phase={drill.phase} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  shortPanel: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.xs },
+  message: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { useAppState } from '../../hooks/useRuntime';
+import { describeGradingRule } from '../../utils/callText';
+import { canMakeCall } from '../../utils/entitlement';
+import { AppText } from '../common/AppText';
+import { ReviewOnlyNotice } from './ReviewOnlyNotice';
+
+export function CallPrompt(): ReactElement {
+  const threshold = useAppState((state) => state.settings.threshold);
+  const isReviewOnly = useAppState((state) => !canMakeCall(state.entitlement));
+  const { kind, isNarrow } = useLayout();
+  if (isReviewOnly) return <ReviewOnlyNotice />;
+  return (
+    <View style={styles.prompt}>
+      <AppText role="heading" variant={isNarrow || kind === 'folded' ? 'label' : 'heading'}>
+        How will it expand off the open?
+      </AppText>
+      <AppText variant="secondary" color="textMuted">
+        {describeGradingRule(threshold)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: 2 },
+});

@@ -1,0 +1,58 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLayout } from '../../hooks/useLayout';
+import { useTheme } from '../../hooks/useTheme';
+import type { Call } from '../../utils/call';
+import { describeResult, describeReveal, formatRunRatio, GUESS_LABELS } from '../../utils/callText';
+import { SPACING } from '../../utils/theme';
+import { AppText } from '../common/AppText';
+import { Chip } from '../common/Chip';
+import { Icon } from '../common/Icon';
+
+/** States whether `call` was right, and announces it to the screen reader. */
+export function RevealHeadline({ call }: { call: Call }): ReactElement {
+  const { colors } = useTheme();
+  const { isNarrow } = useLayout();
+  useAnnouncement(describeReveal(call));
+  const ratio = formatRunRatio(call);
+  // A ratio in words, such as "No run down", leaves too little width for the result beside it.
+  const hasRatioChip = !isNarrow && call.runUp > 0 && call.runDown > 0;
+
+  return (
+    <View style={styles.headline}>
+      <View style={[styles.badge, { backgroundColor: call.correct ? colors.bull : colors.bear }]}>
+        <Icon glyph={call.correct ? Check : X} color="surface" size={18} strokeWidth={2.75} />
+      </View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="label">
+          {describeResult(call)}
+        </AppText>
+        <AppText variant="secondary" color="textMuted">
+          You called {GUESS_LABELS[call.guess]}
+          {!hasRatioChip && ' · '}
+          {!hasRatioChip && (
+            <AppText variant="secondaryStrong" color={call.actual}>
+              {ratio}
+            </AppText>
+          )}
+        </AppText>
+      </View>
+      {hasRatioChip && <Chip label={ratio} color={call.actual} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  badge: {
+    width: 30,
+    height: 30,
+    borderRadius: 15,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { flex: 1 },
+});

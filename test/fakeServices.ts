@@ -1,0 +1,19 @@
+import { createStorageEntries, type DemoData } from '../dev/demoData';
+import { createFakeSecureRandom } from '../dev/secureRandom.fake';
+import { createFakeStorage } from '../dev/storage.fake';
+
+/** Without `data`, the storage is that of a new installation. */
+export function createFakeServices(data?: DemoData) {
+  return {
+    storage: createFakeStorage(data && createStorageEntries(data)),
+    secureRandom: createFakeSecureRandom(1),
+    haptics: { signalResult: jest.fn() },
+    systemUi: {
+      setAppearance: jest.fn(),
+      setBackgroundColor: jest.fn(),
+      hideSplashScreen: jest.fn(),
+    },
+  };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
