@@ -42,6 +42,10 @@ function createFileData(fileName: string, price: number, priceDecimals: number):
   };
 }
 
+defineScreenshot('drill-introduction', {
+  data: { settings: { isIntroDismissed: false } },
+  prepare: waitForChart,
+});
 defineScreenshot('drill-no-calls', { prepare: waitForChart });
 defineScreenshot('drill-call', { data: trialData, prepare: waitForChart });
 defineScreenshot('drill-reveal-bullish-call', {

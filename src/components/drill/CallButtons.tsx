@@ -42,7 +42,9 @@ export const CallButtons = memo(function CallButtons(): ReactElement {
           onPress={() => makeCall(runtime, guess)}
           style={[
             styles.button,
-            isStacked ? styles.stackedButton : { minHeight: isShort ? 84 : 104 },
+            isStacked
+              ? [styles.stackedButton, { maxHeight: isShort ? 96 : 116 }]
+              : { minHeight: isShort ? 84 : 104 },
             {
               backgroundColor: applyOpacity(colors[guess], TINT_OPACITY[scheme]),
               borderColor: applyOpacity(colors[guess], 0.4),
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     borderWidth: 1,
   },
-  stackedButton: { maxHeight: 116, paddingHorizontal: SPACING.sm },
+  stackedButton: { paddingHorizontal: SPACING.sm },
   label: { textAlign: 'center' },
   // Reserves the second line on Flat too, so that the three icons align.
   twoLineLabel: { minHeight: 36, paddingHorizontal: SPACING.sm },

@@ -9,6 +9,7 @@ import { BottomPanel } from './BottomPanel';
 import { DrillChart } from './DrillChart';
 import { DrillHeader } from './DrillHeader';
 import { FoldedDrill } from './FoldedDrill';
+import { IntroCard } from './IntroCard';
 import { SidePane } from './SidePane';
 import { UnreadableNotice } from './UnreadableNotice';
 
@@ -29,7 +30,10 @@ function DrillContent(): ReactElement {
   const chartPane = (
     <View style={styles.chartPane}>
       <DrillHeader />
-      <DrillChart drill={drill} />
+      <View style={styles.chartPane}>
+        <DrillChart drill={drill} />
+        <IntroCard />
+      </View>
     </View>
   );
   if (kind === 'split')

@@ -10,6 +10,7 @@ import { CallPrompt } from './CallPrompt';
 import { DrillChart } from './DrillChart';
 import { DrillHeader } from './DrillHeader';
 import { EndNotice } from './EndNotice';
+import { IntroCard } from './IntroCard';
 import { NextButton } from './NextButton';
 import { ResultsStrip } from './ResultsStrip';
 
@@ -32,6 +33,7 @@ export function FoldedDrill({ drill }: { drill: Drill }): ReactElement {
             <NextButton key={drill.phase} phase={drill.phase} />
           )}
         </View>
+        <IntroCard />
       </View>
       <View style={styles.footer}>
         <View style={{ height: MESSAGE_HEIGHT * fontScale }}>

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { memo, useCallback, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useLatestCalls } from '../../hooks/useLatestCalls';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import type { Call } from '../../utils/call';
-import { AppText } from '../common/AppText';
 import { CALL_ROW_HEIGHT, CallRow } from '../common/CallRow';
 import { Card } from '../common/Card';
-import { GradingDiagram } from '../common/GradingDiagram';
+import { EmptyState } from '../common/EmptyState';
 import { GroupedRow } from '../common/GroupedRow';
 
 const MINIMUM_EMPTY_STATE_ROW_COUNT = 4;
@@ -27,19 +27,19 @@ export const RecentCalls = memo(function RecentCalls(): ReactElement {
 
   return (
     <View testID="recent-calls" onLayout={onLayout} style={styles.list}>
-      <ScrollView alwaysBounceVertical={false}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {calls.map((call, index) => (
           <GroupedRow key={call.id} isFirst={index === 0} isLast={index === calls.length - 1}>
             <CallRow call={call} nowMs={nowMs} onPress={openReview} />
           </GroupedRow>
         ))}
         {calls.length === 0 && rowCount >= MINIMUM_EMPTY_STATE_ROW_COUNT && (
-          <Card>
-            <AppText variant="label">Read the runs, not the close</AppText>
-            <GradingDiagram />
-            <AppText variant="secondary" color="textMuted">
-              Your latest calls will appear here.
-            </AppText>
+          <Card style={styles.emptyCard}>
+            <EmptyState
+              icon={ListChecks}
+              title="No calls yet"
+              message="Your latest calls will appear here."
+            />
           </Card>
         )}
       </ScrollView>
@@ -49,4 +49,6 @@ export const RecentCalls = memo(function RecentCalls(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  content: { flexGrow: 1 },
+  emptyCard: { flexGrow: 1, padding: 0 },
 });
