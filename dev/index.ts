@@ -3,22 +3,9 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../src/components/App';
-import { deviceHaptics } from '../src/services/device/haptics';
-import { deviceSecureRandom } from '../src/services/device/secureRandom';
-import { deviceStorage } from '../src/services/device/storage';
-import { deviceSystemUi } from '../src/services/device/systemUi';
-import type { Services } from '../src/services/services';
+import { DEVICE_SERVICES } from '../src/services/device/deviceServices';
 import { createBrowserServices } from './browser/browserServices';
 
-function createPhoneServices(): Services {
-  return {
-    storage: deviceStorage,
-    secureRandom: deviceSecureRandom,
-    haptics: deviceHaptics,
-    systemUi: deviceSystemUi,
-  };
-}
-
-const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+const services = Platform.OS === 'web' ? createBrowserServices() : DEVICE_SERVICES;
 
 registerRootComponent(() => createElement(App, { services }));

@@ -7,6 +7,8 @@ export function createFakeServices(data?: DemoData) {
   return {
     storage: createFakeStorage(data && createStorageEntries(data)),
     secureRandom: createFakeSecureRandom(1),
+    filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
+    fileSharing: { shareCsv: jest.fn().mockResolvedValue(undefined) },
     haptics: { signalResult: jest.fn() },
     systemUi: {
       setAppearance: jest.fn(),

@@ -3,6 +3,8 @@ import { deviceSecureRandom } from '../../src/services/device/secureRandom';
 import type { KeyValueStorage, Services } from '../../src/services/services';
 import { createFakeSecureRandom } from '../secureRandom.fake';
 import { createFakeStorage } from '../storage.fake';
+import { browserFilePicker } from './browserFilePicker';
+import { browserFileSharing } from './browserFileSharing';
 import type { PreviewSetup } from './previewSetup';
 
 // AsyncStorage's web build uses localStorage, whose 5 MB quota is too small for imported files.
@@ -24,6 +26,8 @@ export function createBrowserServices(): Services {
       setup.randomSeed === undefined
         ? deviceSecureRandom
         : createFakeSecureRandom(setup.randomSeed),
+    filePicker: browserFilePicker,
+    fileSharing: browserFileSharing,
     haptics: { signalResult() {} },
     systemUi: {
       setAppearance(appearance) {

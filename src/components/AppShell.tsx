@@ -11,6 +11,7 @@ import { ToastHost } from './common/ToastHost';
 import { MarketSheet } from './markets/MarketSheet';
 import { RootNavigator } from './navigation/RootNavigator';
 import { NAVIGATION_THEMES } from './navigation/navigationThemes';
+import { OverlaySheet } from './overlays/OverlaySheet';
 
 /** Hides its children from the screen reader while a sheet covers them. */
 function SheetUnderlay({ children }: { children: ReactNode }): ReactElement {
@@ -34,6 +35,7 @@ export function AppShell(): ReactElement {
           <RootNavigator />
         </SheetUnderlay>
         <MarketSheet />
+        <OverlaySheet />
         <ConfirmationSheet />
       </NavigationContainer>
       <ToastHost />

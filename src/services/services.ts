@@ -1,4 +1,6 @@
 import type { Settings } from '../utils/settings';
+import type { FilePicker } from './filePicker';
+import type { FileSharing } from './fileSharing';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -29,4 +31,6 @@ export interface Services {
   secureRandom: SecureRandom;
   haptics: Haptics;
   systemUi: SystemUi;
+  filePicker: FilePicker;
+  fileSharing: FileSharing;
 }

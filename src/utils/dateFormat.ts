@@ -1,5 +1,6 @@
 import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
+import type { Timeframe } from './candle';
 
 /** Formats an ISO time with a date-fns `pattern` in UTC, whatever the device's time zone. */
 export function formatUtc(isoTime: string, pattern: string): string {
@@ -16,4 +17,14 @@ export function formatElapsedTime(isoTime: string, nowMs: number): string {
   if (hourCount < 1) return `${minuteCount} min ago`;
   if (hourCount < 24) return `${hourCount} h ago`;
   return `${Math.floor(hourCount / 24)} d ago`;
+}
+
+/** Formats the start of a candle. A simulated date has no year. */
+export function formatCandleDate(
+  isoTime: string,
+  timeframe: Timeframe,
+  isSimulated: boolean,
+): string {
+  const datePattern = isSimulated ? 'EEE d MMM' : 'EEE d MMM yyyy';
+  return formatUtc(isoTime, timeframe === 'H4' ? `${datePattern}, HH:mm 'UTC'` : datePattern);
 }

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ImportsScreen } from '../imports/ImportsScreen';
+import { ReviewScreen } from '../review/ReviewScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './routes';
 
@@ -9,6 +11,8 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Imports" component={ImportsScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
     </Stack.Navigator>
   );
 }

@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +13,8 @@ import { useTheme } from '../../hooks/useTheme';
 import { FONT_FAMILIES } from '../../utils/theme';
 import { Icon } from '../common/Icon';
 import { DrillScreen } from '../drill/DrillScreen';
+import { ScoreScreen } from '../score/ScoreScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
 import type { TabParamList } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -44,6 +48,16 @@ export function TabNavigator(): ReactElement {
         name="Drill"
         component={DrillScreen}
         options={createTabOptions('Drill', ChartCandlestick)}
+      />
+      <Tabs.Screen
+        name="Score"
+        component={ScoreScreen}
+        options={createTabOptions('Score', Target)}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions('Settings', Settings2)}
       />
     </Tabs.Navigator>
   );

@@ -1,0 +1,12 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FileSharing } from '../fileSharing';
+
+export const deviceFileSharing: FileSharing = {
+  async shareCsv(fileName, csvText) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(csvText);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+};

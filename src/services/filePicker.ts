@@ -1,0 +1,14 @@
+export interface PickedFile {
+  name: string;
+  sizeInBytes: number;
+  /** The original file's modification time in Unix milliseconds, or null if it is unknown. */
+  modifiedAtMs: number | null;
+  readBytes(): Promise<Uint8Array>;
+  /** Deletes the temporary copy that the picker made. */
+  release(): void;
+}
+
+export interface FilePicker {
+  /** Resolves to null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
