@@ -9,7 +9,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Imports: undefined;
-  Review: { callId: string };
+  Review: { callId: string; sourceId?: string | null; showsMissesOnly?: boolean };
 };
 
 // React Navigation reads this global interface to type useNavigation.
