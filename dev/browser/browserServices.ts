@@ -1,6 +1,8 @@
 import { del, get, keys, set } from 'idb-keyval';
+import { deviceLifecycle } from '../../src/services/device/lifecycle';
 import { deviceSecureRandom } from '../../src/services/device/secureRandom';
 import type { KeyValueStorage, Services } from '../../src/services/services';
+import { createFakeBilling, DEVELOPMENT_BILLING_SCRIPT } from '../billing.fake';
 import { createFakeSecureRandom } from '../secureRandom.fake';
 import { createFakeStorage } from '../storage.fake';
 import { browserFilePicker } from './browserFilePicker';
@@ -26,6 +28,8 @@ export function createBrowserServices(): Services {
       setup.randomSeed === undefined
         ? deviceSecureRandom
         : createFakeSecureRandom(setup.randomSeed),
+    lifecycle: deviceLifecycle,
+    billing: createFakeBilling(setup.billingScript ?? DEVELOPMENT_BILLING_SCRIPT),
     filePicker: browserFilePicker,
     fileSharing: browserFileSharing,
     haptics: { signalResult() {} },

@@ -1,3 +1,4 @@
+import type { BillingScript } from '../billing.fake';
 import type { StorageFaults } from '../storage.fake';
 
 /** What a browser test or screenshot assigns to `window.previewSetup` before the app loads. */
@@ -5,6 +6,7 @@ export interface PreviewSetup {
   /** If set, the preview uses an in-memory storage with these entries instead of IndexedDB. */
   storageEntries?: Record<string, string>;
   storageFaults?: StorageFaults;
+  billingScript?: Partial<BillingScript>;
   /** If set, random bytes are reproducible. */
   randomSeed?: number;
   /** If true, applying the appearance throws, which reaches the error boundary. */

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../hooks/useAppearance';
+import { useOwnershipWatcher } from '../hooks/useOwnershipWatcher';
 import { usePendingWriteRetry } from '../hooks/usePendingWriteRetry';
 import { useAppState } from '../hooks/useRuntime';
 import { ColorSchemeContext } from '../hooks/useTheme';
@@ -27,6 +28,7 @@ function SheetUnderlay({ children }: { children: ReactNode }): ReactElement {
 export function AppShell(): ReactElement {
   const scheme = useAppearance();
   usePendingWriteRetry();
+  useOwnershipWatcher();
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

@@ -23,9 +23,13 @@ export interface Confirmation {
 
 export type SheetName = 'markets' | 'overlays' | 'paywall' | 'confirmation';
 
+/** The running store request, or the outcome of the last purchase that did not unlock. */
+export type PurchaseStatus = 'idle' | 'buying' | 'restoring' | 'pending' | 'cancelled' | 'failed';
+
 export interface AppState {
   settings: Settings;
   entitlement: Entitlement;
+  purchaseStatus: PurchaseStatus;
   /** Oldest import first. */
   files: ImportedFile[];
   /** Keyed by getSetKey. */
@@ -46,6 +50,7 @@ export interface AppState {
 export const INITIAL_APP_STATE: AppState = {
   settings: DEFAULT_SETTINGS,
   entitlement: DEFAULT_ENTITLEMENT,
+  purchaseStatus: 'idle',
   files: [],
   sets: {},
   candleWindow: null,

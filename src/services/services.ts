@@ -1,4 +1,6 @@
+import type { AppStateStatus } from 'react-native';
 import type { Settings } from '../utils/settings';
+import type { Billing } from './billing';
 import type { FilePicker } from './filePicker';
 import type { FileSharing } from './fileSharing';
 
@@ -25,12 +27,20 @@ export interface SystemUi {
   hideSplashScreen(): void;
 }
 
+export interface AppLifecycle {
+  getState(): AppStateStatus;
+  /** Calls `listener` after each change of the state. Returns the unsubscriber. */
+  subscribe(listener: () => void): () => void;
+}
+
 /** The app's I/O boundary. Each entry point passes its own implementations to App. */
 export interface Services {
   storage: KeyValueStorage;
   secureRandom: SecureRandom;
   haptics: Haptics;
   systemUi: SystemUi;
+  lifecycle: AppLifecycle;
+  billing: Billing;
   filePicker: FilePicker;
   fileSharing: FileSharing;
 }
