@@ -8,7 +8,8 @@ const TRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@exodus/bytes',
-  'd3-array',
+  'd3-',
+  'internmap',
   'lucide-react-native',
 ];
 
