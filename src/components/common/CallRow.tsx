@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Eye from 'lucide-react-native/icons/eye';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Call } from '../../utils/call';
@@ -17,10 +18,17 @@ export const CALL_ROW_HEIGHT = 56;
 interface CallRowProps {
   call: Call;
   nowMs: number;
+  /** Marks the call whose chart is on screen. */
+  isSelected?: boolean;
   onPress: (call: Call) => void;
 }
 
-export const CallRow = memo(function CallRow({ call, nowMs, onPress }: CallRowProps): ReactElement {
+export const CallRow = memo(function CallRow({
+  call,
+  nowMs,
+  isSelected,
+  onPress,
+}: CallRowProps): ReactElement {
   const guessText = `Called ${DIRECTION_ADJECTIVES[call.guess]}`;
   const actualText = `Went ${DIRECTION_ADJECTIVES[call.actual]}`;
   const details = `${TIMEFRAME_LABELS[call.timeframe]} · ${formatElapsedTime(call.at, nowMs)}`;
@@ -35,6 +43,7 @@ export const CallRow = memo(function CallRow({ call, nowMs, onPress }: CallRowPr
         call.sourceName,
         details,
       ].join('. ')}
+      aria-selected={isSelected}
       accessibilityHint="Opens the chart of this call"
       onPress={() => onPress(call)}
       style={styles.row}
@@ -46,7 +55,10 @@ export const CallRow = memo(function CallRow({ call, nowMs, onPress }: CallRowPr
       />
       <View style={styles.text}>
         <AppText color="textMuted">
-          <AppText variant="bodyStrong">{guessText}</AppText> · {actualText}
+          <AppText variant="bodyStrong" color={isSelected ? 'accent' : 'text'}>
+            {guessText}
+          </AppText>{' '}
+          · {actualText}
         </AppText>
         <View style={styles.details}>
           <AppText
@@ -65,7 +77,11 @@ export const CallRow = memo(function CallRow({ call, nowMs, onPress }: CallRowPr
           </AppText>
         </View>
       </View>
-      <Icon glyph={ChevronRight} color="textMuted" size={16} />
+      <Icon
+        glyph={isSelected ? Eye : ChevronRight}
+        color={isSelected ? 'accent' : 'textMuted'}
+        size={16}
+      />
     </Touchable>
   );
 });

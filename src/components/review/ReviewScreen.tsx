@@ -1,11 +1,35 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { AppText } from '../common/AppText';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useReview } from '../../hooks/useReview';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
+import type { RootStackParamList } from '../navigation/routes';
+import { CallReview } from './CallReview';
+import { ReviewToolbar } from './ReviewToolbar';
 
-export function ReviewScreen(): ReactElement {
+export function ReviewScreen({
+  route,
+}: StaticScreenProps<RootStackParamList['Review']>): ReactElement {
+  const review = useReview(route.params);
   return (
-    <Screen>
-      <AppText variant="title">Review</AppText>
+    <Screen hasBottomInset>
+      <ReviewToolbar review={review} />
+      {review.calls.length > 0 ? (
+        <CallReview review={review} />
+      ) : (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <EmptyState icon={CircleCheck} title="No misses" message="Every call here was right.">
+            <Button label="Show all calls" onPress={() => review.setShowsMissesOnly(false)} />
+          </EmptyState>
+        </ScrollView>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

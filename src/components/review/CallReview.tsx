@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import type { Review } from '../../hooks/useReview';
+import { useReviewedCall } from '../../hooks/useReviewedCall';
+import { getElement } from '../../utils/arrays';
+import { SPACING } from '../../utils/theme';
+import { SplitPanes } from '../common/SplitPanes';
+import { RevealCard } from '../reveal/RevealCard';
+import { CallHeading } from './CallHeading';
+import { CallStepper } from './CallStepper';
+import { NearbyCalls } from './NearbyCalls';
+import { ReviewChartArea } from './ReviewChartArea';
+
+const MAXIMUM_CARD_WINDOW_FRACTION = 0.35;
+
+/** The chart and result of the selected call. `review.calls` must not be empty. */
+export function CallReview({ review }: { review: Review }): ReactElement {
+  const { kind, height, isShort } = useLayout();
+  const { call, chart, retryRead } = useReviewedCall(
+    getElement(review.calls, review.selectedIndex),
+  );
+  const candle = chart?.status === 'loaded' ? chart.candleWindow.hiddenCandle : undefined;
+  const isSplit = kind === 'split';
+
+  const chartPane = (
+    <View style={[styles.chartPane, isSplit && styles.leftPane]}>
+      <CallHeading call={call} />
+      {chart && <ReviewChartArea call={call} chart={chart} onRetry={retryRead} />}
+    </View>
+  );
+  const resultPane = (
+    <View
+      style={[styles.resultPane, isShort && styles.shortResultPane, isSplit && styles.rightPane]}
+    >
+      {isSplit && <NearbyCalls review={review} />}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={[styles.card, !isSplit && { maxHeight: height * MAXIMUM_CARD_WINDOW_FRACTION }]}
+        contentContainerStyle={!isShort && styles.cardContent}
+      >
+        <RevealCard call={call} candle={candle} />
+      </ScrollView>
+      <CallStepper review={review} />
+    </View>
+  );
+
+  if (isSplit) return <SplitPanes left={chartPane} right={resultPane} />;
+  return (
+    <>
+      {chartPane}
+      {resultPane}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chartPane: { flex: 1 },
+  leftPane: { paddingRight: SPACING.md, paddingBottom: SPACING.sm },
+  resultPane: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  shortResultPane: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  rightPane: { flex: 1 },
+  card: { flexGrow: 0 },
+  cardContent: { minHeight: 176 },
+});
