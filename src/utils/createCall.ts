@@ -2,6 +2,7 @@ import type { Call } from './call';
 import type { CandleSet, CandleWindow } from './candleSet';
 import { gradeCandle, measureRuns, type Direction } from './grading';
 import { containsIndex } from './indexRanges';
+import { findContextTags } from './priceAction/contextTags';
 import type { Settings } from './settings';
 
 interface CallInput {
@@ -22,7 +23,7 @@ export function createCall({
   settings,
   calledAt,
 }: CallInput): Call {
-  const { hiddenCandle } = candleWindow;
+  const { closedCandles, hiddenCandle } = candleWindow;
   const { runUp, runDown } = measureRuns(hiddenCandle);
   const actual = gradeCandle(hiddenCandle, settings.threshold);
   return {
@@ -42,7 +43,7 @@ export function createCall({
     threshold: settings.threshold,
     correct: guess === actual,
     isRepeat: containsIndex(set.calledRanges, set.cursor),
-    contextTags: [],
+    contextTags: findContextTags(closedCandles, hiddenCandle.o, guess),
     at: calledAt.toISOString(),
   };
 }
