@@ -3,6 +3,7 @@ import { selectCurrentSet } from '../services/appState';
 import type { Call } from '../utils/call';
 import type { Candle, CandleOpen, Timeframe } from '../utils/candle';
 import { hasSetEnded } from '../utils/candleSet';
+import { describeCandleFact } from '../utils/priceAction/candleFact';
 import { getSourceKind } from '../utils/sources';
 import { useAppState } from './useRuntime';
 
@@ -15,7 +16,7 @@ export interface DrillSeries {
 
 export type Drill =
   | { phase: 'call'; series: DrillSeries; candle: CandleOpen }
-  | { phase: 'reveal'; series: DrillSeries; candle: Candle; call: Call }
+  | { phase: 'reveal'; series: DrillSeries; candle: Candle; call: Call; fact: string | undefined }
   | { phase: 'ended'; series: DrillSeries; candle: Candle };
 
 /** The only path from the hidden candle to the UI. Before the call it passes the time and open. */
@@ -33,7 +34,9 @@ export function useDrill(): Drill | { phase: 'unreadable' } {
     isSimulated: getSourceKind(set.sourceId) === 'simulated',
   };
   if (hasSetEnded(set)) return { phase: 'ended', series, candle: hiddenCandle };
-  if (set.revealedCall)
-    return { phase: 'reveal', series, candle: hiddenCandle, call: set.revealedCall };
+  if (set.revealedCall) {
+    const fact = describeCandleFact(closedCandles, hiddenCandle);
+    return { phase: 'reveal', series, candle: hiddenCandle, call: set.revealedCall, fact };
+  }
   return { phase: 'call', series, candle: { t: hiddenCandle.t, o: hiddenCandle.o } };
 }

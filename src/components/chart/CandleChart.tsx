@@ -3,14 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { useChartGeometry } from '../../hooks/useChartGeometry';
 import type { DrillSeries } from '../../hooks/useDrill';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useOverlayMarks } from '../../hooks/useOverlayMarks';
 import { useAppState } from '../../hooks/useRuntime';
 import type { Candle, CandleOpen } from '../../utils/candle';
 import { describeChart } from '../../utils/chart/chartSummary';
+import type { OverlayMark } from '../../utils/chart/overlayMark';
 import { convertPriceToY } from '../../utils/chart/priceScale';
 import type { Size } from '../../utils/layout';
 import { CandleLayer } from './CandleLayer';
+import { Crosshair } from './Crosshair';
 import { DateAxis } from './DateAxis';
 import { HiddenSlot } from './HiddenSlot';
+import { OverlayLayer } from './OverlayLayer';
 import { PriceAxis } from './PriceAxis';
 import { RevealedCandle } from './RevealedCandle';
 
@@ -24,9 +28,16 @@ interface CandleChartProps {
 interface ChartLayersProps extends Omit<CandleChartProps, 'contextLength'> {
   size: Size;
   visibleCandles: Candle[];
+  marks: OverlayMark[];
 }
 
-function ChartLayers({ size, series, visibleCandles, slotCandle }: ChartLayersProps): ReactElement {
+function ChartLayers({
+  size,
+  series,
+  visibleCandles,
+  slotCandle,
+  marks,
+}: ChartLayersProps): ReactElement {
   const { priceDecimals, timeframe, isSimulated } = series;
   const hasDateAxis = useAppState((state) => state.settings.showDates);
   const { frame, scale } = useChartGeometry({
@@ -39,6 +50,15 @@ function ChartLayers({ size, series, visibleCandles, slotCandle }: ChartLayersPr
   return (
     <>
       <PriceAxis frame={frame} scale={scale} open={slotCandle.o} priceDecimals={priceDecimals} />
+      {marks.length > 0 && (
+        <OverlayLayer
+          marks={marks}
+          visibleCandles={visibleCandles}
+          firstVisibleIndex={series.closedCandles.length - visibleCandles.length}
+          frame={frame}
+          scale={scale}
+        />
+      )}
       <CandleLayer candles={visibleCandles} frame={frame} scale={scale} />
       {'c' in slotCandle && (
         <RevealedCandle key={slotCandle.t} candle={slotCandle} frame={frame} scale={scale} />
@@ -56,6 +76,14 @@ function ChartLayers({ size, series, visibleCandles, slotCandle }: ChartLayersPr
           showsYear={!isSimulated}
         />
       )}
+      <Crosshair
+        series={series}
+        visibleCandles={visibleCandles}
+        slotCandle={slotCandle}
+        frame={frame}
+        scale={scale}
+        showsDate={hasDateAxis}
+      />
     </>
   );
 }
@@ -68,9 +96,10 @@ export function CandleChart({ series, contextLength, slotCandle }: CandleChartPr
     () => closedCandles.slice(-contextLength),
     [closedCandles, contextLength],
   );
+  const marks = useOverlayMarks(closedCandles, slotCandle);
   const summary = useMemo(
-    () => describeChart(visibleCandles, slotCandle.o, priceDecimals),
-    [visibleCandles, slotCandle.o, priceDecimals],
+    () => describeChart(visibleCandles, slotCandle.o, marks, priceDecimals),
+    [visibleCandles, slotCandle.o, marks, priceDecimals],
   );
   return (
     <View
@@ -87,6 +116,7 @@ export function CandleChart({ series, contextLength, slotCandle }: CandleChartPr
           series={series}
           visibleCandles={visibleCandles}
           slotCandle={slotCandle}
+          marks={marks}
         />
       )}
     </View>

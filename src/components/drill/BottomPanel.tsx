@@ -33,7 +33,7 @@ export function BottomPanel({ drill, showsResults }: BottomPanelProps): ReactEle
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {drill.phase === 'reveal' ? (
-          <RevealCard call={drill.call} candle={drill.candle} />
+          <RevealCard call={drill.call} candle={drill.candle} fact={drill.fact} />
         ) : (
           <>
             {showsResults && <ResultsStrip />}

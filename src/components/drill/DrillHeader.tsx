@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Layers from 'lucide-react-native/icons/layers';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -76,6 +77,12 @@ export const DrillHeader = memo(function DrillHeader(): ReactElement {
   return (
     <View style={styles.header}>
       <MarketButton />
+      <IconButton
+        icon={Layers}
+        label="Overlays"
+        isFilled
+        onPress={() => showSheet(runtime, 'overlays')}
+      />
       <IconButton
         icon={Shuffle}
         label={isSimulated ? 'Shuffle: deal a new set' : 'Shuffle: jump to a random candle'}

@@ -39,7 +39,7 @@ export function FoldedDrill({ drill }: { drill: Drill }): ReactElement {
         <View style={{ height: MESSAGE_HEIGHT * fontScale }}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.message}>
             {drill.phase === 'call' && <CallPrompt />}
-            {drill.phase === 'reveal' && <RevealHeadline call={drill.call} />}
+            {drill.phase === 'reveal' && <RevealHeadline call={drill.call} fact={drill.fact} />}
             {drill.phase === 'ended' && <EndNotice />}
           </ScrollView>
         </View>

@@ -7,6 +7,7 @@ import {
   pricesArbitrary,
 } from '../../../test/candleFixtures';
 import { renderApp } from '../../../test/renderApp';
+import { OVERLAY_KINDS } from '../../utils/settings';
 
 const CURSOR = 80;
 
@@ -18,7 +19,7 @@ async function renderBeforeCall(closedCandles, futurePrices) {
   const candles = createDailyCandles(prices.length, (index) => prices[index]);
   await renderApp({
     sets: [createDemoSet({ cursor: CURSOR }, candles)],
-    settings: { contextLen: 80 },
+    settings: { contextLen: 80, overlayMode: 'always', overlayKinds: OVERLAY_KINDS },
   });
   const tree = JSON.stringify(screen.toJSON(), (key, value) =>
     key === '_owner' ? undefined : value,
@@ -27,7 +28,7 @@ async function renderBeforeCall(closedCandles, futurePrices) {
   return tree.replace(ROUTE_KEY, '$1');
 }
 
-test('the screen before a call is independent of the hidden high, low, close and later candles', async () => {
+test('with every overlay on, the screen before a call is independent of the hidden high, low, close and later candles', async () => {
   const futureArbitrary = fc.tuple(createPricesArbitrary(10_000), pricesArbitrary, pricesArbitrary);
   await fc.assert(
     fc.asyncProperty(
@@ -37,6 +38,7 @@ test('the screen before a call is independent of the hidden high, low, close and
       async (closedCandles, firstFuture, secondFuture) => {
         const firstTree = await renderBeforeCall(closedCandles, firstFuture);
         expect(firstTree).toContain('RNSVGPath');
+        expect(firstTree).toContain('overlay-label');
         expect(await renderBeforeCall(closedCandles, secondFuture)).toBe(firstTree);
       },
     ),

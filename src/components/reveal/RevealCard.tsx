@@ -13,13 +13,15 @@ interface RevealCardProps {
   call: Call;
   /** Undefined if the candle is no longer stored. */
   candle: Candle | undefined;
+  /** The factual line, from describeCandleFact. */
+  fact?: string;
 }
 
-export function RevealCard({ call, candle }: RevealCardProps): ReactElement {
+export function RevealCard({ call, candle, fact }: RevealCardProps): ReactElement {
   const { isShort } = useLayout();
   return (
     <Card style={[styles.card, isShort && styles.shortCard]}>
-      <RevealHeadline call={call} />
+      <RevealHeadline call={call} fact={fact} />
       <RunBar call={call} />
       {candle && (
         <View style={styles.figures}>

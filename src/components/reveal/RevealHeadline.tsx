@@ -11,41 +11,46 @@ import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
+import { CandleFact } from './CandleFact';
 
-/** States whether `call` was right, and announces it to the screen reader. */
-export function RevealHeadline({ call }: { call: Call }): ReactElement {
+/** States whether `call` was right, above `fact`, and announces both to the screen reader. */
+export function RevealHeadline({ call, fact }: { call: Call; fact?: string }): ReactElement {
   const { colors } = useTheme();
   const { isNarrow } = useLayout();
-  useAnnouncement(describeReveal(call));
+  useAnnouncement(fact ? `${describeReveal(call)} ${fact}` : describeReveal(call));
   const ratio = formatRunRatio(call);
   // A ratio in words, such as "No run down", leaves too little width for the result beside it.
   const hasRatioChip = !isNarrow && call.runUp > 0 && call.runDown > 0;
 
   return (
-    <View style={styles.headline}>
-      <View style={[styles.badge, { backgroundColor: call.correct ? colors.bull : colors.bear }]}>
-        <Icon glyph={call.correct ? Check : X} color="surface" size={18} strokeWidth={2.75} />
+    <View style={styles.lines}>
+      <View style={styles.headline}>
+        <View style={[styles.badge, { backgroundColor: call.correct ? colors.bull : colors.bear }]}>
+          <Icon glyph={call.correct ? Check : X} color="surface" size={18} strokeWidth={2.75} />
+        </View>
+        <View style={styles.text}>
+          <AppText role="heading" variant="label">
+            {describeResult(call)}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            You called {GUESS_LABELS[call.guess]}
+            {!hasRatioChip && ' · '}
+            {!hasRatioChip && (
+              <AppText variant="secondaryStrong" color={call.actual}>
+                {ratio}
+              </AppText>
+            )}
+          </AppText>
+        </View>
+        {hasRatioChip && <Chip label={ratio} color={call.actual} />}
       </View>
-      <View style={styles.text}>
-        <AppText role="heading" variant="label">
-          {describeResult(call)}
-        </AppText>
-        <AppText variant="secondary" color="textMuted">
-          You called {GUESS_LABELS[call.guess]}
-          {!hasRatioChip && ' · '}
-          {!hasRatioChip && (
-            <AppText variant="secondaryStrong" color={call.actual}>
-              {ratio}
-            </AppText>
-          )}
-        </AppText>
-      </View>
-      {hasRatioChip && <Chip label={ratio} color={call.actual} />}
+      {fact && <CandleFact fact={fact} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  lines: { gap: 2 },
   headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   badge: {
     width: 30,

@@ -11,6 +11,8 @@ export interface ChartFrame {
   /** The left edge of the first closed candle's column. */
   candlesLeft: number;
   candleSpacing: number;
+  /** The number of visible closed candles, which is also the index of the slot. */
+  candleCount: number;
   /** The column of the hidden candle. */
   slotLeft: number;
   slotWidth: number;
@@ -59,12 +61,27 @@ export function computeChartFrame({
     axisWidth,
     candlesLeft: CANDLES_LEFT,
     candleSpacing: (slotLeft - SLOT_MARGIN - CANDLES_LEFT) / candleCount,
+    candleCount,
     slotLeft,
     slotWidth,
   };
 }
 
-/** Returns the x coordinate of the center of the visible candle at `index`. */
+/** Returns the x coordinate of the center of the visible candle, or the slot, at `index`. */
 export function convertIndexToX(frame: ChartFrame, index: number): number {
-  return frame.candlesLeft + (index + 0.5) * frame.candleSpacing;
+  return index < frame.candleCount
+    ? frame.candlesLeft + (index + 0.5) * frame.candleSpacing
+    : frame.slotLeft + frame.slotWidth / 2;
+}
+
+/** Returns the index of the visible candle, or the slot, nearest to `x`. */
+export function convertXToIndex(
+  {
+    candlesLeft,
+    candleSpacing,
+    candleCount,
+  }: Pick<ChartFrame, 'candlesLeft' | 'candleSpacing' | 'candleCount'>,
+  x: number,
+): number {
+  return Math.min(candleCount, Math.max(0, Math.floor((x - candlesLeft) / candleSpacing)));
 }
