@@ -2,7 +2,7 @@ import { greatest, group, least } from 'd3-array';
 import { getElement } from './arrays';
 import { CONTEXT_TAGS, type ContextTag } from './call';
 import { TIMEFRAMES, type Timeframe } from './candle';
-import { VERDICT_RULE, type SignificanceRule } from './chance';
+import type { SignificanceRule } from './chance';
 import { getSourceKind } from './sources';
 import {
   countCallsByContext,
@@ -11,13 +11,16 @@ import {
   type CallGroup,
 } from './stats';
 
+// Higher than the verdict's critical value, because a context is tested after each call from its 30th.
+const SINGLE_CONTEXT_Z_SCORE = 2.9;
+
 /**
- * A Bonferroni correction of VERDICT_RULE. Adding 2 ln(m) to the square of a critical value divides
+ * Has a Bonferroni correction for m contexts. Adding 2 ln(m) to the square of a critical value divides
  * the normal tail probability by at least m.
  */
 export const CONTEXT_RULE: SignificanceRule = {
   minimumCallCount: 30,
-  criticalZScore: Math.sqrt(VERDICT_RULE.criticalZScore ** 2 + 2 * Math.log(CONTEXT_TAGS.length)),
+  criticalZScore: Math.sqrt(SINGLE_CONTEXT_Z_SCORE ** 2 + 2 * Math.log(CONTEXT_TAGS.length)),
 };
 
 export const PRICE_ORIGINS = ['real', 'simulated'] as const;

@@ -9,7 +9,7 @@ export interface SignificanceRule {
 
 /**
  * The user can read the verdict after every call. At the one-look critical value of 1.645, that
- * would report about 30% of random guessers as above chance.
+ * would report more than a fifth of random guessers as above chance.
  */
 export const VERDICT_RULE: SignificanceRule = { minimumCallCount: 100, criticalZScore: 2.6 };
 

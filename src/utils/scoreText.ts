@@ -7,7 +7,7 @@ import { formatCount } from './numberFormat';
 
 export const VERDICT_LABELS: Record<Significance, string> = {
   insufficientSample: 'Too early to tell',
-  notSignificant: 'No different from chance',
+  notSignificant: 'Could be chance',
   aboveChance: 'Above chance',
   belowChance: 'Below chance',
 };

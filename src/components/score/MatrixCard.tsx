@@ -23,9 +23,15 @@ interface HeatMapCellProps {
   cell: MatrixCell;
   largestCount: number;
   isOutlined: boolean;
+  isLoading: boolean;
 }
 
-function HeatMapCell({ cell, largestCount, isOutlined }: HeatMapCellProps): ReactElement {
+function HeatMapCell({
+  cell,
+  largestCount,
+  isOutlined,
+  isLoading,
+}: HeatMapCellProps): ReactElement {
   const { colors } = useTheme();
   const { guess, actual, count } = cell;
   const fillColor = guess === actual && count > 0 ? colors.bull : colors.textMuted;
@@ -33,6 +39,7 @@ function HeatMapCell({ cell, largestCount, isOutlined }: HeatMapCellProps): Reac
   return (
     <View
       accessible
+      aria-hidden={isLoading}
       aria-label={`Called ${DIRECTION_ADJECTIVES[guess]}, went ${DIRECTION_ADJECTIVES[actual]}: ${formatCount(count, 'call')}`}
       style={[
         styles.column,
@@ -47,7 +54,7 @@ function HeatMapCell({ cell, largestCount, isOutlined }: HeatMapCellProps): Reac
         isTabular
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
       >
-        {formatNumber(count)}
+        {!isLoading && formatNumber(count)}
       </AppText>
     </View>
   );
@@ -104,6 +111,7 @@ export function MatrixCard({
                 cell={cell}
                 largestCount={largestCount}
                 isOutlined={guess === miss?.guess && cell.actual === miss.actual}
+                isLoading={isLoading}
               />
             ))}
           </View>

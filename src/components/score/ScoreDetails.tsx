@@ -69,6 +69,8 @@ export function ScoreDetails({
     <>
       {isSplit && <View style={styles.fixedTabs}>{tabs}</View>}
       <FlashList
+        // Below fixed tabs, each section starts at its top.
+        key={isSplit ? section : undefined}
         data={loggedCalls}
         keyExtractor={(call) => call.id}
         renderItem={({ item, index }) => (

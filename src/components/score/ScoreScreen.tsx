@@ -45,10 +45,10 @@ export function ScoreScreen(): ReactElement {
     );
   }
   const summaryPane = (
-    <>
+    <ScrollView>
       {header}
-      <ScrollView contentContainerStyle={styles.summary}>{cards}</ScrollView>
-    </>
+      <View style={styles.summary}>{cards}</View>
+    </ScrollView>
   );
   return (
     <Screen>
