@@ -2,6 +2,13 @@ import * as z from 'zod';
 import { callSchema } from './call';
 import { timeframeSchema } from './candle';
 
+export const MAXIMUM_FILE_COUNT = 8;
+export const MAXIMUM_FILE_SIZE_IN_MEGABYTES = 25;
+export const MAXIMUM_FILE_SIZE_IN_BYTES = MAXIMUM_FILE_SIZE_IN_MEGABYTES * 1024 * 1024;
+/** The shortest context and one hidden candle. */
+export const MINIMUM_CANDLE_COUNT = 27;
+export const MAXIMUM_CANDLE_COUNT = 100_000;
+
 export const importedFileSchema = z.object({
   id: z.string(),
   fileName: z.string(),

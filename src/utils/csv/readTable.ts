@@ -1,0 +1,110 @@
+import { MAXIMUM_CANDLE_COUNT } from '../importedFile';
+import { PRICE_COLUMNS, type PriceColumn } from './columnNames';
+import { decodeLines } from './decodeLines';
+import { createMissingColumnError, getTimeText, mapColumns, type TableLayout } from './mapColumns';
+import { detectDecimalSeparator, hasDigit, type DecimalSeparator } from './numbers';
+import { RejectionError } from './rejection';
+import { sampleEvenly } from './sampling';
+import { detectDelimiter, getCell, isBlank, splitRows, type Row } from './splitRows';
+import type { Task } from './task';
+import type { TimeParser } from './timeFormats';
+
+/** The trimmed cells that the import uses. */
+export type PriceRow = Record<PriceColumn | 'time' | 'volume' | 'symbol', string>;
+
+export interface Table {
+  rows: PriceRow[];
+  /** The rows that have a time but no prices, or only delimiters. */
+  emptyRowCount: number;
+  parseTime: TimeParser;
+  decimalSeparator: DecimalSeparator;
+}
+
+/** The header must be among this many rows at the start of the file. */
+const LEADING_ROW_COUNT = 150;
+const NUMBER_SAMPLE_ROW_COUNT = 200;
+/** Leaves room for the rows that are skipped later. parseCsv applies the exact limit. */
+const MAXIMUM_ROW_COUNT = MAXIMUM_CANDLE_COUNT * 1.2;
+
+function extractPriceRow(row: Row, { columns }: TableLayout): PriceRow {
+  return {
+    time: getTimeText(row, columns),
+    open: getCell(row, columns.open),
+    high: getCell(row, columns.high),
+    low: getCell(row, columns.low),
+    close: getCell(row, columns.close),
+    volume: getCell(row, columns.volume),
+    symbol: getCell(row, columns.symbol),
+  };
+}
+
+/** Blank lines, footers and further header rows are not data, so they do not count as empty rows. */
+function isEmptyDataRow(row: Row, { columns, parseTime }: TableLayout): boolean {
+  if (row.length < 2) return false;
+  const time = getTimeText(row, columns);
+  return row.every(isBlank) || !!(parseTime(time, 'dayFirst') ?? parseTime(time, 'monthFirst'));
+}
+
+function detectTableSeparator(
+  rows: readonly PriceRow[],
+  leadingRows: readonly Row[],
+  layout: TableLayout,
+  delimiter: string,
+): DecimalSeparator {
+  const sampleRows = sampleEvenly(rows, NUMBER_SAMPLE_ROW_COUNT);
+  const percentCells = leadingRows.flatMap((row) => row.filter((cell) => cell.endsWith('%')));
+  return detectDecimalSeparator({
+    priceCells: sampleRows.flatMap((row) => PRICE_COLUMNS.map((column) => row[column])),
+    otherCells: [
+      ...sampleRows.map((row) => row.volume),
+      ...sampleEvenly(percentCells, NUMBER_SAMPLE_ROW_COUNT),
+    ],
+    languageSeparator: layout.languageSeparator,
+    delimiter,
+  });
+}
+
+function rejectEmptyColumns(rows: readonly PriceRow[], { headerNames }: TableLayout): void {
+  const sampleRows = sampleEvenly(rows, NUMBER_SAMPLE_ROW_COUNT);
+  const emptyColumns = PRICE_COLUMNS.filter(
+    (column) => !sampleRows.some((row) => hasDigit(row[column])),
+  );
+  if (emptyColumns.length > 0) throw createMissingColumnError(emptyColumns, headerNames);
+}
+
+/** Decodes and splits `bytes`, and keeps only the cells that the import uses. */
+export function* readTable(bytes: Uint8Array): Task<Table> {
+  const leadingRows: Row[] = [];
+  const rows: PriceRow[] = [];
+  let emptyRowCount = 0;
+  let delimiter: string | undefined;
+  let layout: TableLayout | undefined;
+
+  function collectRows(batchRows: readonly Row[], tableLayout: TableLayout): void {
+    batchRows.forEach((row) => {
+      const priceRow = extractPriceRow(row, tableLayout);
+      const { open, high, low, close } = priceRow;
+      if (hasDigit(close) || hasDigit(open + high + low)) rows.push(priceRow);
+      else if (isEmptyDataRow(row, tableLayout)) emptyRowCount += 1;
+    });
+    if (rows.length > MAXIMUM_ROW_COUNT) throw new RejectionError({ cause: 'too-many-bars' });
+  }
+
+  for (const { text, progress } of decodeLines(bytes)) {
+    if (!isBlank(text)) delimiter ??= detectDelimiter(text);
+    const batchRows = delimiter ? splitRows(text, delimiter) : [];
+    yield progress;
+
+    if (layout) collectRows(batchRows, layout);
+    else leadingRows.push(...batchRows);
+    if (!layout && delimiter && (leadingRows.length >= LEADING_ROW_COUNT || progress === 1)) {
+      layout = mapColumns(leadingRows.slice(0, LEADING_ROW_COUNT));
+      collectRows(leadingRows.slice(layout.firstDataRowIndex), layout);
+    }
+  }
+  if (!layout || !delimiter) throw new RejectionError({ cause: 'empty-file' });
+
+  rejectEmptyColumns(rows, layout);
+  const decimalSeparator = detectTableSeparator(rows, leadingRows, layout, delimiter);
+  return { rows, emptyRowCount, parseTime: layout.parseTime, decimalSeparator };
+}
