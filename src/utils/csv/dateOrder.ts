@@ -1,8 +1,9 @@
 import { max, pairs } from 'd3-array';
+import type { DateOrder } from './barTime';
+import { parseDate, YEAR_LAST_DATE } from './calendarTimes';
 import type { PriceRow } from './readTable';
 import { RejectionError } from './rejection';
 import { visitInBatches, type Task } from './task';
-import { parseDate, YEAR_LAST_DATE, type DateOrder } from './timeFormats';
 
 const YEAR_LAST_PATTERN = new RegExp(`^${YEAR_LAST_DATE}`, 'i');
 /** Bounds the work of comparing the spacing. Ten years have 1,440 dates that fit both orders. */

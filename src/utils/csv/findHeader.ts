@@ -15,7 +15,6 @@ export interface Header {
 
 const MINIMUM_RECOGNIZED_NAME_COUNT = 2;
 const MINIMUM_UNRECOGNIZED_NAME_COUNT = 4;
-const STARTS_LIKE_VALUE = /^\W*\d[^a-z]*$/i;
 
 /** Finds four names that differ only in the price, such as AAPL.Open or Open (USD). */
 function findAffixedPriceIndexes(normalizedNames: readonly string[]): PriceIndexes | undefined {
@@ -51,9 +50,21 @@ function countRecognizedNames({ normalizedNames, priceIndexes }: Header): number
   return indexes.filter((index) => index !== undefined).length;
 }
 
-function consistsMostlyOfValues(row: Row): boolean {
-  const valueCount = row.filter((cell) => STARTS_LIKE_VALUE.test(cell)).length;
-  return valueCount >= row.filter((cell) => !isBlank(cell)).length / 2;
+/** Returns true for a number, or a date without letters. */
+function isValue(cell: string): boolean {
+  return hasDigit(cell) && !/[a-z]/i.test(cell);
+}
+
+function isDataRow(row: Row): boolean {
+  const valueCount = row.filter(isValue).length;
+  return (
+    row.filter(hasDigit).length > PRICE_COLUMNS.length &&
+    valueCount >= row.filter((cell) => !isBlank(cell)).length / 2
+  );
+}
+
+function namesEveryPrice({ priceIndexes }: Header): boolean {
+  return PRICE_COLUMNS.every((column) => priceIndexes[column] !== undefined);
 }
 
 /**
@@ -61,17 +72,25 @@ function consistsMostlyOfValues(row: Row): boolean {
  * the data is a header too, so that its columns are not guessed from their positions.
  */
 export function findHeader(leadingRows: readonly Row[]): Header | undefined {
-  const firstDataIndex = leadingRows.findIndex(
-    (row) => row.filter(hasDigit).length > PRICE_COLUMNS.length && consistsMostlyOfValues(row),
+  const candidates = leadingRows.map(createHeader);
+  const firstDataIndex = leadingRows.findIndex(isDataRow);
+  const isAboveData = ({ rowIndex }: Header): boolean =>
+    firstDataIndex < 0 || rowIndex < firstDataIndex;
+  // A summary of the prices above the header can look like data.
+  const isAboveMostRows = ({ rowIndex }: Header): boolean => rowIndex < leadingRows.length / 2;
+
+  const header = greatest(
+    candidates.filter(
+      (candidate) =>
+        isAboveData(candidate) || (namesEveryPrice(candidate) && isAboveMostRows(candidate)),
+    ),
+    countRecognizedNames,
   );
-  const candidates = leadingRows
-    .slice(0, firstDataIndex < 0 ? undefined : firstDataIndex)
-    .flatMap((row, rowIndex) => (consistsMostlyOfValues(row) ? [] : [createHeader(row, rowIndex)]));
-  const header = greatest(candidates, countRecognizedNames);
-  return header && countRecognizedNames(header) >= MINIMUM_RECOGNIZED_NAME_COUNT
-    ? header
-    : candidates.find(
-        ({ names, rowIndex }) =>
-          rowIndex === firstDataIndex - 1 && names.length >= MINIMUM_UNRECOGNIZED_NAME_COUNT,
-      );
+  if (header && countRecognizedNames(header) >= MINIMUM_RECOGNIZED_NAME_COUNT) return header;
+  return candidates.find(
+    ({ rowIndex, names }) =>
+      rowIndex === firstDataIndex - 1 &&
+      names.length >= MINIMUM_UNRECOGNIZED_NAME_COUNT &&
+      !names.some(isValue),
+  );
 }

@@ -1,4 +1,5 @@
 import { max, range } from 'd3-array';
+import type { TimeParser } from './barTime';
 import {
   findLanguageSeparator,
   findNamedColumns,
@@ -6,12 +7,12 @@ import {
   PRICE_COLUMNS,
   type PriceColumn,
 } from './columnNames';
+import { detectTimeParser } from './detectTimeParser';
 import { findHeader, type Header, type PriceIndexes } from './findHeader';
 import { hasDigit, isNumeric, type DecimalSeparator } from './numbers';
 import { RejectionError } from './rejection';
 import { holdsForMajority, sampleEvenly } from './sampling';
 import { getCell, isBlank, type Row } from './splitRows';
-import { detectTimeParser, type TimeParser } from './timeFormats';
 
 /** The index of each column. `clock` is a time of day that is separate from the date in `time`. */
 export interface ColumnIndexes extends Record<PriceColumn, number> {

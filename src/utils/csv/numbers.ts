@@ -41,7 +41,7 @@ export function isNumeric(text: string): boolean {
   return !Number.isNaN(parsePrice(text, '.')) || !Number.isNaN(parsePrice(text, ','));
 }
 
-const POSITIVE_VOLUME = /^[^-1-9]*[1-9]/;
+const POSITIVE_VOLUME = /^[^−\-1-9]*[1-9]/;
 const ZERO_VOLUME = /^0[0.,]*\s*([KMB]|E[+-]?\d+)?$/i;
 
 /** The rules only compare a volume with zero, so its separators and suffix need no parsing. */

@@ -1,8 +1,8 @@
+import type { BarTime, DateOrder } from './barTime';
 import { classifyVolume, hasDigit, parsePrice, type Volume } from './numbers';
 import type { PriceRow, Table } from './readTable';
 import { RejectionError } from './rejection';
 import { visitInBatches, type Task } from './task';
-import type { BarTime, DateOrder } from './timeFormats';
 
 /** A valid row. It becomes a Candle once the timeframe is known. */
 export interface Bar extends BarTime {
@@ -16,6 +16,8 @@ export interface Bar extends BarTime {
 
 /** Above this share of faulty rows, the file is probably being misread as a whole. */
 export const MAXIMUM_FAULTY_ROW_SHARE = 0.1;
+
+const SUMMARY_LABEL = /^(total|sum|average|mean)/i;
 
 /** NaN fails every comparison, so an unreadable price is invalid too. */
 function areValidPrices(open: number, high: number, low: number, close: number): boolean {
@@ -39,8 +41,9 @@ export function* parseBars(
     const low = parsePrice(row.low, decimalSeparator);
     const close = parsePrice(row.close, decimalSeparator);
     if (!time) {
-      // A row that has neither a time nor prices is a title, a header or a footer.
-      if (!Number.isNaN(open + high + low + close)) invalidTimeRows.push(row);
+      const isTitleOrFooter =
+        Number.isNaN(open + high + low + close) || SUMMARY_LABEL.test(row.time);
+      if (!isTitleOrFooter) invalidTimeRows.push(row);
     } else if (areValidPrices(open, high, low, close)) {
       const { timeMs, offsetMs } = time;
       const volume = classifyVolume(row.volume);

@@ -1,13 +1,14 @@
 import { MAXIMUM_CANDLE_COUNT } from '../importedFile';
+import type { TimeParser } from './barTime';
 import { PRICE_COLUMNS, type PriceColumn } from './columnNames';
 import { decodeLines } from './decodeLines';
+import { canParseTime, detectTimeParser } from './detectTimeParser';
 import { createMissingColumnError, getTimeText, mapColumns, type TableLayout } from './mapColumns';
 import { detectDecimalSeparator, hasDigit, type DecimalSeparator } from './numbers';
 import { RejectionError } from './rejection';
 import { sampleEvenly } from './sampling';
 import { detectDelimiter, getCell, isBlank, splitRows, type Row } from './splitRows';
 import type { Task } from './task';
-import type { TimeParser } from './timeFormats';
 
 /** The trimmed cells that the import uses. */
 export type PriceRow = Record<PriceColumn | 'time' | 'volume' | 'symbol', string>;
@@ -20,9 +21,10 @@ export interface Table {
   decimalSeparator: DecimalSeparator;
 }
 
-/** The header must be among this many rows at the start of the file. */
-const LEADING_ROW_COUNT = 150;
-const NUMBER_SAMPLE_ROW_COUNT = 200;
+// The header, the time and the prices must be within this many rows and columns.
+const LEADING_ROW_COUNT = 100;
+const LEADING_COLUMN_COUNT = 100;
+const SAMPLE_ROW_COUNT = 200;
 /** Leaves room for the rows that are skipped later. parseCsv applies the exact limit. */
 const MAXIMUM_ROW_COUNT = MAXIMUM_CANDLE_COUNT * 1.2;
 
@@ -39,33 +41,30 @@ function extractPriceRow(row: Row, { columns }: TableLayout): PriceRow {
 }
 
 /** Blank lines, footers and further header rows are not data, so they do not count as empty rows. */
-function isEmptyDataRow(row: Row, { columns, parseTime }: TableLayout): boolean {
-  if (row.length < 2) return false;
-  const time = getTimeText(row, columns);
-  return row.every(isBlank) || !!(parseTime(time, 'dayFirst') ?? parseTime(time, 'monthFirst'));
+function isEmptyDataRow(row: Row, layout: TableLayout, isBelowData: boolean): boolean {
+  if (row.every(isBlank)) return row.length > 1 && isBelowData;
+  return canParseTime(layout.parseTime, getTimeText(row, layout.columns));
 }
 
 function detectTableSeparator(
-  rows: readonly PriceRow[],
+  sampleRows: readonly PriceRow[],
   leadingRows: readonly Row[],
   layout: TableLayout,
   delimiter: string,
 ): DecimalSeparator {
-  const sampleRows = sampleEvenly(rows, NUMBER_SAMPLE_ROW_COUNT);
   const percentCells = leadingRows.flatMap((row) => row.filter((cell) => cell.endsWith('%')));
   return detectDecimalSeparator({
     priceCells: sampleRows.flatMap((row) => PRICE_COLUMNS.map((column) => row[column])),
     otherCells: [
       ...sampleRows.map((row) => row.volume),
-      ...sampleEvenly(percentCells, NUMBER_SAMPLE_ROW_COUNT),
+      ...sampleEvenly(percentCells, SAMPLE_ROW_COUNT),
     ],
     languageSeparator: layout.languageSeparator,
     delimiter,
   });
 }
 
-function rejectEmptyColumns(rows: readonly PriceRow[], { headerNames }: TableLayout): void {
-  const sampleRows = sampleEvenly(rows, NUMBER_SAMPLE_ROW_COUNT);
+function rejectEmptyColumns(sampleRows: readonly PriceRow[], { headerNames }: TableLayout): void {
   const emptyColumns = PRICE_COLUMNS.filter(
     (column) => !sampleRows.some((row) => hasDigit(row[column])),
   );
@@ -85,7 +84,7 @@ export function* readTable(bytes: Uint8Array): Task<Table> {
       const priceRow = extractPriceRow(row, tableLayout);
       const { open, high, low, close } = priceRow;
       if (hasDigit(close) || hasDigit(open + high + low)) rows.push(priceRow);
-      else if (isEmptyDataRow(row, tableLayout)) emptyRowCount += 1;
+      else if (isEmptyDataRow(row, tableLayout, rows.length > 0)) emptyRowCount += 1;
     });
     if (rows.length > MAXIMUM_ROW_COUNT) throw new RejectionError({ cause: 'too-many-bars' });
   }
@@ -98,13 +97,21 @@ export function* readTable(bytes: Uint8Array): Task<Table> {
     if (layout) collectRows(batchRows, layout);
     else leadingRows.push(...batchRows);
     if (!layout && delimiter && (leadingRows.length >= LEADING_ROW_COUNT || progress === 1)) {
-      layout = mapColumns(leadingRows.slice(0, LEADING_ROW_COUNT));
+      layout = mapColumns(
+        leadingRows.slice(0, LEADING_ROW_COUNT).map((row) => row.slice(0, LEADING_COLUMN_COUNT)),
+      );
       collectRows(leadingRows.slice(layout.firstDataRowIndex), layout);
     }
   }
   if (!layout || !delimiter) throw new RejectionError({ cause: 'empty-file' });
 
-  rejectEmptyColumns(rows, layout);
-  const decimalSeparator = detectTableSeparator(rows, leadingRows, layout, delimiter);
-  return { rows, emptyRowCount, parseTime: layout.parseTime, decimalSeparator };
+  const sampleRows = sampleEvenly(rows, SAMPLE_ROW_COUNT);
+  rejectEmptyColumns(sampleRows, layout);
+  return {
+    rows,
+    emptyRowCount,
+    // The unit of Unix times depends on the range of the whole file, not only on its first rows.
+    parseTime: detectTimeParser(sampleRows.map((row) => row.time)) ?? layout.parseTime,
+    decimalSeparator: detectTableSeparator(sampleRows, leadingRows, layout, delimiter),
+  };
 }

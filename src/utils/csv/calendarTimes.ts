@@ -1,17 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
-import { holdsForMajority } from './sampling';
-
-export type DateOrder = 'dayFirst' | 'monthFirst';
-
-export interface BarTime {
-  /** Unix milliseconds. A time without a zone is read as UTC. */
-  timeMs: number;
-  /** The written offset from UTC, or null if the text states none. */
-  offsetMs: number | null;
-}
-
-/** Returns undefined unless `text` is a valid time in this format. */
-export type TimeParser = (text: string, dateOrder: DateOrder) => BarTime | undefined;
+import type { DateOrder, TimeParser } from './barTime';
+import { HOUR_MS, MINUTE_MS } from './durations';
 
 /** The prefixes of each month's name in English and the main European languages. */
 const MONTH_PATTERNS = [
@@ -102,7 +90,7 @@ function createCalendarParser(datePattern: string, readDate: DateReader): TimePa
 export const YEAR_LAST_DATE = String.raw`${WEEKDAY}(\d\d?)[-/.] ?(\d\d?)[-/.] ?${YEAR}`;
 
 /** These formats cannot be mistaken for each other, so one file may mix them. */
-const TEXT_PARSERS = [
+export const TEXT_PARSERS = [
   createCalendarParser(
     String.raw`([12]\d{3})[-/.年년] ?(\d\d?|[a-z]{3})[-/.月월] ?(\d\d?)(?!\d)[日일]?`,
     readYearFirst,
@@ -112,61 +100,7 @@ const TEXT_PARSERS = [
   createCalendarParser(`${WEEKDAY}${MONTH_NAME}[-/ ]${DAY}[-/, ]+${YEAR}`, readMonthFirst),
 ];
 
-const parseCompactTime = createCalendarParser(
+export const parseCompactTime = createCalendarParser(
   String.raw`((?:19|20)\d\d)(\d\d)(\d\d)(?:\.0+)?(?=\D|$|\d{4})`,
   readYearFirst,
 );
-
-const SERIAL_DATE = /^[1-7]\d{4}([.,]\d+)?$/;
-const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
-
-/** A spreadsheet counts days, and the time of day is a rounded fraction. */
-const parseSerialDate: TimeParser = (text) => {
-  if (!SERIAL_DATE.test(text)) return undefined;
-  const minuteCount = Math.round((Number(text.replace(',', '.')) * DAY_MS) / MINUTE_MS);
-  return { timeMs: SERIAL_DATE_EPOCH_MS + minuteCount * MINUTE_MS, offsetMs: null };
-};
-
-const UNIX_TIME = /^-?\d{1,19}([.,]\d+)?$/;
-/** The year 2286. A larger value is in milliseconds, microseconds or nanoseconds. */
-const MAXIMUM_UNIX_SECONDS = 1e10;
-
-const parseUnixTime: TimeParser = (text) => {
-  if (!UNIX_TIME.test(text)) return undefined;
-  let seconds = parseInt(text, 10);
-  while (Math.abs(seconds) >= MAXIMUM_UNIX_SECONDS) seconds /= 1000;
-  return { timeMs: Math.round(seconds * 1000), offsetMs: 0 };
-};
-
-function canParse(parser: TimeParser, text: string): boolean {
-  return (parser(text, 'dayFirst') ?? parser(text, 'monthFirst')) !== undefined;
-}
-
-function combineParsers(parsers: readonly TimeParser[]): TimeParser {
-  return (text, dateOrder) => {
-    for (const parser of parsers) {
-      const time = parser(text, dateOrder);
-      if (time) return time;
-    }
-    return undefined;
-  };
-}
-
-/**
- * Returns a parser for the column that `sampleCells` come from, or undefined if it holds no times.
- * A column has at most one numeric format, because 20240603 is also a number of Unix seconds.
- */
-export function detectTimeParser(sampleCells: readonly string[]): TimeParser | undefined {
-  const fitsMajority = (parser: TimeParser): boolean =>
-    holdsForMajority(sampleCells, (cell) => canParse(parser, cell));
-  // Shorter integers are row numbers or times of day.
-  const hasUnixLength = holdsForMajority(sampleCells, (cell) => /^-?\d{7}/.test(cell));
-  const mainParser = [
-    ...TEXT_PARSERS,
-    parseCompactTime,
-    parseSerialDate,
-    ...(hasUnixLength ? [parseUnixTime] : []),
-  ].find(fitsMajority);
-  const parser = combineParsers(mainParser ? [mainParser, ...TEXT_PARSERS] : TEXT_PARSERS);
-  return fitsMajority(parser) ? parser : undefined;
-}
