@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { deleteFile } from '../services/deleteFile';
+import { openSource } from '../services/drill';
+import { getImportStatusStore, type ImportStatus } from '../services/importFlow';
+import { requestConfirmation } from '../services/notices';
+import type { ImportedFile } from '../utils/importedFile';
+import { useRuntime } from './useRuntime';
+
+export function useImportStatus<Selection>(
+  selector: (status: ImportStatus) => Selection,
+): Selection {
+  return useStore(getImportStatusStore(useRuntime()), selector);
+}
+
+export function useFileActions(file: ImportedFile): {
+  openDrill: () => void;
+  requestDeletion: () => void;
+} {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  return {
+    openDrill() {
+      void openSource(runtime, file.id, file.timeframe);
+      navigation.navigate('Tabs', { screen: 'Drill' }, { pop: true });
+    },
+    requestDeletion() {
+      requestConfirmation(runtime, {
+        title: 'Delete this file?',
+        message: `“${file.fileName}” and your place in it will be removed from Wickcall. Your calls stay in your score, and the original file isn’t touched.`,
+        confirmLabel: 'Delete file',
+        onConfirm: () => void deleteFile(runtime, file.id),
+      });
+    },
+  };
+}
