@@ -1,20 +1,11 @@
 import type { AppRuntime } from './appState';
-import { dismissToast, showToast } from './notices';
 import { createEntitlementRecord } from './storage/records';
-
-/** Confirms an unlock that the user is waiting for. Any other unlock is silent. */
-function announceUnlock(runtime: AppRuntime): void {
-  const { purchaseStatus, openSheet } = runtime.store.getState();
-  if (purchaseStatus === 'idle') return;
-  // The paywall shows its own confirmation, which the toast of an earlier timeout would contradict.
-  if (openSheet === 'paywall') dismissToast(runtime);
-  else showToast(runtime, 'success', 'Wickcall is unlocked');
-}
+import { reportUnlock } from './storeNotices';
 
 /** Unlocks permanently, stores the entitlement, and only then finishes the store's transaction. */
 export async function grantUnlock(runtime: AppRuntime): Promise<void> {
   const { store, records, services } = runtime;
-  announceUnlock(runtime);
+  reportUnlock(runtime);
   const entitlement = {
     ...store.getState().entitlement,
     unlocked: true,

@@ -1,14 +1,11 @@
 import type { AppRuntime, AppState, PurchaseStatus } from './appState';
 import { dismissToast, showToast } from './notices';
 import { grantUnlock } from './ownership';
+import { reportStoreUnavailable } from './storeNotices';
 import { applyStoreTimeout } from './storeTimeout';
 
 export function selectIsStoreBusy({ purchaseStatus }: AppState): boolean {
   return purchaseStatus === 'buying' || purchaseStatus === 'restoring';
-}
-
-export function reportStoreUnavailable(runtime: AppRuntime): void {
-  showToast(runtime, 'error', 'Store unavailable, try later');
 }
 
 function isUnlocked({ store }: AppRuntime): boolean {

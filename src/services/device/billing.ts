@@ -12,7 +12,7 @@ import {
 } from 'expo-iap';
 import { Platform } from 'react-native';
 import type { Billing, PurchaseOutcome } from '../billing';
-import { createConnectedRunner } from './billingConnection';
+import { createStoreConnection } from './billingConnection';
 
 /** The non-consumable product's ID in both stores. */
 export const UNLOCK_PRODUCT_ID = 'app.wickcall.unlock';
@@ -42,7 +42,7 @@ async function fetchPrice(): Promise<string> {
 
 /** Bills through the App Store or Google Play. Its listeners last for the app's lifetime. */
 export function createDeviceBilling(): Billing {
-  const runConnected = createConnectedRunner();
+  const connection = createStoreConnection();
   const ownershipListeners = new Set<() => void>();
   const unfinishedPurchasesById = new Map<string, Purchase>();
   let purchaseFlow: Promise<PurchaseOutcome> | null = null;
@@ -66,7 +66,15 @@ export function createDeviceBilling(): Billing {
   }
 
   async function queryOutcomes(): Promise<(PurchaseOutcome | null)[]> {
-    return (await getAvailablePurchases()).map(recordPurchase);
+    return (await connection.run(getAvailablePurchases)).map(recordPurchase);
+  }
+
+  async function isOwned(): Promise<boolean> {
+    return (await queryOutcomes()).includes('purchased');
+  }
+
+  function getPrice(): Promise<string> {
+    return connection.run(fetchPrice);
   }
 
   function showPaymentSheet(): Promise<PurchaseOutcome> {
@@ -85,7 +93,8 @@ export function createDeviceBilling(): Billing {
   }
 
   async function runPurchaseFlow(): Promise<PurchaseOutcome> {
-    await fetchPrice();
+    // Connects and loads the product. The request that follows prompts, so it is never repeated.
+    await getPrice();
     return showPaymentSheet().catch(async (error: ExpoPurchaseError) => {
       if (error.code === ErrorCode.AlreadyOwned) {
         // The query finds the purchase to acknowledge, and an unpaid one must not unlock.
@@ -105,34 +114,32 @@ export function createDeviceBilling(): Billing {
   });
 
   return {
-    getPrice: () => runConnected(fetchPrice),
-    isOwned: () => runConnected(async () => (await queryOutcomes()).includes('purchased')),
+    getPrice,
+    isOwned,
     buyUnlock() {
       // A second request fails while the payment sheet is open, so a retry joins the first.
-      purchaseFlow ??= runConnected(runPurchaseFlow).finally(() => {
+      purchaseFlow ??= runPurchaseFlow().finally(() => {
         purchaseFlow = null;
       });
       return purchaseFlow;
     },
-    restore: () =>
-      runConnected(async () => {
-        await restorePurchases();
-        if ((await queryOutcomes()).includes('purchased')) return 'restored';
-        // A purchase query can be answered from the store's cache while the device is offline.
-        await fetchPrice();
-        return 'nothing';
-      }),
+    async restore() {
+      if (await isOwned()) return 'restored';
+      await restorePurchases();
+      // Rejects while offline, when the store answers a purchase query from its cache.
+      await getPrice();
+      return (await isOwned()) ? 'restored' : 'nothing';
+    },
     subscribeToOwnership(listener) {
       ownershipListeners.add(listener);
       return () => ownershipListeners.delete(listener);
     },
-    finishPurchases: () =>
-      runConnected(async () => {
-        // A failed acknowledgement can resolve as a success. The next query records it again.
-        for (const purchase of unfinishedPurchasesById.values()) {
-          unfinishedPurchasesById.delete(purchase.id);
-          await finishTransaction({ purchase, isConsumable: false });
-        }
-      }),
+    async finishPurchases() {
+      // A failed acknowledgement can resolve as a success. The next query records it again.
+      for (const purchase of unfinishedPurchasesById.values()) {
+        unfinishedPurchasesById.delete(purchase.id);
+        await connection.run(() => finishTransaction({ purchase, isConsumable: false }));
+      }
+    },
   };
 }

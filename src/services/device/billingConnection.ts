@@ -1,25 +1,33 @@
 import { initConnection } from 'expo-iap';
 
-export type ConnectedRunner = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+interface StoreConnection {
+  /** Connects if necessary. If `request` fails on a reused connection, retries it on a new one. */
+  run<Result>(request: () => Promise<Result>): Promise<Result>;
+}
 
 async function openConnection(): Promise<void> {
   if (!(await initConnection())) throw new Error('initConnection resolved to false');
 }
 
 /**
- * Returns a function that runs store operations on one shared connection. The library reports no
- * disconnection, and on Android it gives every failed query the same error code. Any failure
- * therefore discards the connection, and the next operation connects again.
+ * The library reports no disconnection, and on Android it gives every failed purchase query the
+ * same error code. Any failure therefore discards the connection.
  */
-export function createConnectedRunner(): ConnectedRunner {
+export function createStoreConnection(): StoreConnection {
   let connection: Promise<void> | null = null;
-  return async (operation) => {
+
+  async function runOnce<Result>(request: () => Promise<Result>): Promise<Result> {
     try {
       await (connection ??= openConnection());
-      return await operation();
+      return await request();
     } catch (error) {
       connection = null;
       throw error;
     }
+  }
+
+  return {
+    run: (request) =>
+      connection ? runOnce(request).catch(() => runOnce(request)) : runOnce(request),
   };
 }
