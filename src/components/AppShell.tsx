@@ -13,6 +13,7 @@ import { MarketSheet } from './markets/MarketSheet';
 import { RootNavigator } from './navigation/RootNavigator';
 import { NAVIGATION_THEMES } from './navigation/navigationThemes';
 import { OverlaySheet } from './overlays/OverlaySheet';
+import { PaywallSheet } from './paywall/PaywallSheet';
 
 /** Hides its children from the screen reader while a sheet covers them. */
 function SheetUnderlay({ children }: { children: ReactNode }): ReactElement {
@@ -38,6 +39,7 @@ export function AppShell(): ReactElement {
         </SheetUnderlay>
         <MarketSheet />
         <OverlaySheet />
+        <PaywallSheet />
         <ConfirmationSheet />
       </NavigationContainer>
       <ToastHost />
