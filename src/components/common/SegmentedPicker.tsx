@@ -1,6 +1,6 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { getElement } from '../../utils/arrays';
 import { FONT_FAMILIES, MINIMUM_TOUCH_SIZE, RADII } from '../../utils/theme';
@@ -10,6 +10,16 @@ declare module '@react-native-segmented-control/segmented-control' {
   interface SegmentedControlProps {
     testIDS?: string[];
   }
+}
+
+const FONT_SIZE = 14;
+// The largest scale at which "System" fits a third of the narrowest card.
+const MAXIMUM_FONT_SCALE = 1.5;
+
+/** The library ignores the system text size on iOS, and applies it without a limit elsewhere. */
+function computeFontSize(fontScale: number): number {
+  const displayedSize = FONT_SIZE * Math.min(fontScale, MAXIMUM_FONT_SCALE);
+  return Platform.OS === 'ios' ? displayedSize : displayedSize / fontScale;
 }
 
 interface SegmentedPickerProps<Value> {
@@ -29,7 +39,8 @@ export function SegmentedPicker<Value>({
 }: SegmentedPickerProps<Value>): ReactElement {
   const { scheme, colors } = useTheme();
   const segmentLabels = values.map(formatValue);
-  const font = { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, fontWeight: 'normal' } as const;
+  const fontSize = computeFontSize(useWindowDimensions().fontScale);
+  const font = { fontFamily: FONT_FAMILIES.semibold, fontSize, fontWeight: 'normal' } as const;
   return (
     <SegmentedControl
       accessibilityLabel={label}
@@ -43,6 +54,7 @@ export function SegmentedPicker<Value>({
       tintColor={colors.selectedSegment}
       fontStyle={{ ...font, color: colors.textMuted }}
       activeFontStyle={{ ...font, color: colors.text }}
+      tabStyle={styles.segment}
       sliderStyle={styles.slider}
       style={styles.control}
     />
@@ -51,5 +63,6 @@ export function SegmentedPicker<Value>({
 
 const styles = StyleSheet.create({
   control: { height: MINIMUM_TOUCH_SIZE, borderRadius: RADII.control },
+  segment: { height: MINIMUM_TOUCH_SIZE },
   slider: { borderRadius: RADII.chip, borderWidth: 0, elevation: 0, shadowOpacity: 0 },
 });

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ImportsScreen } from '../imports/ImportsScreen';
 import { ReviewScreen } from '../review/ReviewScreen';
+import { CreditsScreen } from '../settings/CreditsScreen';
+import { PrivacyScreen } from '../settings/PrivacyScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './routes';
 
@@ -13,6 +15,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Imports" component={ImportsScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -10,6 +10,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Imports: undefined;
   Review: { callId: string; sourceId?: string | null; showsMissesOnly?: boolean };
+  Credits: undefined;
+  Privacy: undefined;
 };
 
 // React Navigation reads this global interface to type useNavigation.
