@@ -1,6 +1,7 @@
 import { countCurrentStreak, type CallChunk } from './callChunks';
 import { countRemainingFreeCalls, FREE_CALL_LIMIT, type Entitlement } from './entitlement';
 import { formatCount } from './numberFormat';
+import { formatPercent } from './scoreText';
 
 const MINIMUM_NAMED_STREAK = 2;
 
@@ -9,11 +10,11 @@ function describeCarryOver(callChunks: readonly CallChunk[]): string {
   if (calls.length === 0) return 'One purchase removes the limit for good.';
 
   const correctCount = calls.filter((call) => call.correct).length;
-  const accuracyPercent = Math.round((correctCount / calls.length) * 100);
+  const accuracy = formatPercent(correctCount / calls.length);
   const streak = countCurrentStreak(callChunks);
   return streak >= MINIMUM_NAMED_STREAK
-    ? `Your ${accuracyPercent}% accuracy and streak of ${streak} carry over.`
-    : `Your ${accuracyPercent}% accuracy carries over.`;
+    ? `Your ${accuracy} accuracy and streak of ${streak} carry over.`
+    : `Your ${accuracy} accuracy carries over.`;
 }
 
 /** Describes what is left of the trial, and the record in `callChunks` that a purchase keeps. */

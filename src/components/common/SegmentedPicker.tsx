@@ -14,7 +14,7 @@ declare module '@react-native-segmented-control/segmented-control' {
 
 const FONT_SIZE = 14;
 // The largest scale at which "System" fits a third of the narrowest card.
-const MAXIMUM_FONT_SCALE = 1.5;
+const MAXIMUM_FONT_SCALE = 1.4;
 
 /** The library ignores the system text size on iOS, and applies it without a limit elsewhere. */
 function computeFontSize(fontScale: number): number {
