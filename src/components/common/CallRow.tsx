@@ -1,6 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import Eye from 'lucide-react-native/icons/eye';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +7,7 @@ import { TIMEFRAME_LABELS } from '../../utils/candle';
 import { formatElapsedTime } from '../../utils/dateFormat';
 import { SPACING } from '../../utils/theme';
 import { AppText } from './AppText';
+import { ChevronIcon, ResultIcon } from './CallRowIcons';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -48,11 +46,7 @@ export const CallRow = memo(function CallRow({
       onPress={() => onPress(call)}
       style={styles.row}
     >
-      <Icon
-        glyph={call.correct ? CircleCheck : CircleX}
-        color={call.correct ? 'bull' : 'bear'}
-        size={22}
-      />
+      <ResultIcon isCorrect={call.correct} />
       <View style={styles.text}>
         <AppText color="textMuted">
           <AppText variant="bodyStrong" color={isSelected ? 'accent' : 'text'}>
@@ -77,11 +71,7 @@ export const CallRow = memo(function CallRow({
           </AppText>
         </View>
       </View>
-      <Icon
-        glyph={isSelected ? Eye : ChevronRight}
-        color={isSelected ? 'accent' : 'textMuted'}
-        size={16}
-      />
+      {isSelected ? <Icon glyph={Eye} color="accent" size={16} /> : <ChevronIcon />}
     </Touchable>
   );
 });
