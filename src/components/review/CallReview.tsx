@@ -4,6 +4,7 @@ import { useLayout } from '../../hooks/useLayout';
 import type { Review } from '../../hooks/useReview';
 import { useReviewedCall } from '../../hooks/useReviewedCall';
 import { getElement } from '../../utils/arrays';
+import { describeCandleFact } from '../../utils/priceAction/candleFact';
 import { SPACING } from '../../utils/theme';
 import { SplitPanes } from '../common/SplitPanes';
 import { RevealCard } from '../reveal/RevealCard';
@@ -20,7 +21,9 @@ export function CallReview({ review }: { review: Review }): ReactElement {
   const { call, chart, retryRead } = useReviewedCall(
     getElement(review.calls, review.selectedIndex),
   );
-  const candle = chart?.status === 'loaded' ? chart.candleWindow.hiddenCandle : undefined;
+  const candleWindow = chart?.status === 'loaded' ? chart.candleWindow : undefined;
+  const fact =
+    candleWindow && describeCandleFact(candleWindow.closedCandles, candleWindow.hiddenCandle);
   const isSplit = kind === 'split';
 
   const chartPane = (
@@ -39,7 +42,7 @@ export function CallReview({ review }: { review: Review }): ReactElement {
         style={[styles.card, !isSplit && { maxHeight: height * MAXIMUM_CARD_WINDOW_FRACTION }]}
         contentContainerStyle={!isShort && styles.cardContent}
       >
-        <RevealCard call={call} candle={candle} />
+        <RevealCard call={call} candle={candleWindow?.hiddenCandle} fact={fact} />
       </ScrollView>
       <CallStepper review={review} />
     </View>

@@ -1,6 +1,6 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReview } from '../../hooks/useReview';
 import { Button } from '../common/Button';
@@ -12,8 +12,12 @@ import { ReviewToolbar } from './ReviewToolbar';
 
 export function ReviewScreen({
   route,
-}: StaticScreenProps<RootStackParamList['Review']>): ReactElement {
+  navigation,
+}: NativeStackScreenProps<RootStackParamList, 'Review'>): ReactElement {
   const review = useReview(route.params);
+  // From iOS 26, a drag anywhere on the screen goes back by default, which conflicts with the crosshair.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
   return (
     <Screen hasBottomInset>
       <ReviewToolbar review={review} />

@@ -1,31 +1,57 @@
+import Check from 'lucide-react-native/icons/check';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
+import { View } from 'react-native';
 import type { Review } from '../../hooks/useReview';
-import { SPACING } from '../../utils/theme';
+import { createStylesHook } from '../../hooks/useTheme';
+import { MINIMUM_TOUCH_SIZE, RADII, SPACING } from '../../utils/theme';
+import { AppText } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
-import { SwitchRow } from '../common/SwitchRow';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
 
-const SWITCH_WIDTH = 64;
-const LABEL_WIDTH = 88;
+const MAXIMUM_FONT_SCALE = 1.4;
 
 export function ReviewToolbar({ review }: { review: Review }): ReactElement {
-  const { fontScale } = useLayout();
+  const styles = useStyles();
+  const { showsMissesOnly, setShowsMissesOnly } = review;
+  const contentColor = showsMissesOnly ? 'onAccent' : 'text';
   return (
     <View style={styles.toolbar}>
       <BackButton />
-      <View style={[styles.filter, { width: SWITCH_WIDTH + LABEL_WIDTH * fontScale }]}>
-        <SwitchRow
-          label="Misses only"
-          isOn={review.showsMissesOnly}
-          onChange={review.setShowsMissesOnly}
-        />
-      </View>
+      <Touchable
+        role="switch"
+        aria-label="Misses only"
+        aria-checked={showsMissesOnly}
+        onPress={() => setShowsMissesOnly(!showsMissesOnly)}
+        style={styles.touchArea}
+      >
+        <View style={[styles.chip, showsMissesOnly && styles.checkedChip]}>
+          <Icon glyph={showsMissesOnly ? Check : ListFilter} color={contentColor} size={16} />
+          <AppText
+            variant="secondaryStrong"
+            color={contentColor}
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+          >
+            Misses only
+          </AppText>
+        </View>
+      </Touchable>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   toolbar: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: SPACING.lg },
-  filter: { flexShrink: 1 },
-});
+  touchArea: { minHeight: MINIMUM_TOUCH_SIZE, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 7,
+    borderRadius: RADII.button,
+    backgroundColor: colors.raised,
+  },
+  checkedChip: { backgroundColor: colors.accentFill },
+}));

@@ -50,6 +50,14 @@ test('a call opens with its chart and result after a shuffle and a restart', asy
   expect(screen.getByText(expectedResult)).toBeOnTheScreen();
 });
 
+test("the result has the reveal's factual line", async () => {
+  const sweepPrices = { o: 100, h: 103, l: 95, c: 102 };
+  const candles = createDailyCandles(31, (index) => (index === 30 ? sweepPrices : BULL_PRICES));
+  await renderScore({ files: [createDemoFile({}, candles)], calls: [fileCall] });
+  await openLogRow(0);
+  expect(screen.getByText(/^Swept the previous .*low/)).toBeOnTheScreen();
+});
+
 test('the chart has the context length of the call, not the current setting', async () => {
   await renderScore({ ...createGuessData('bull'), settings: { contextLen: 26 } });
   await openLogRow(0);
