@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import type { Score } from '../../hooks/useScore';
 import { createStylesHook } from '../../hooks/useTheme';
+import type { Call } from '../../utils/call';
 import { formatCount, formatNumber } from '../../utils/numberFormat';
 import { describeVerdictDetails, formatPercent } from '../../utils/scoreText';
-import { summarizeAccuracy } from '../../utils/stats';
+import { summarizeAccuracy, type Stats } from '../../utils/stats';
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -30,13 +30,22 @@ function CountFigure({ label, count }: { label: string; count: number | null }):
   );
 }
 
-export function AccuracyCard({ score: { status, calls, stats } }: { score: Score }): ReactElement {
+interface AccuracyCardProps {
+  calls: Call[];
+  stats: Stats;
+  isLoading: boolean;
+}
+
+export const AccuracyCard = memo(function AccuracyCard({
+  calls,
+  stats,
+  isLoading,
+}: AccuracyCardProps): ReactElement {
   const styles = useStyles();
   const { hasLargeText } = useLayout();
   const { callCount, accuracy, chance, verdict } = summarizeAccuracy(stats.groups);
   const accuracyText = callCount === 0 ? MISSING_VALUE : formatPercent(accuracy);
   const repeatCount = callCount - verdict.callCount;
-  const isLoading = status === 'loading';
 
   return (
     <Card style={styles.card}>
@@ -69,7 +78,7 @@ export function AccuracyCard({ score: { status, calls, stats } }: { score: Score
       </View>
     </Card>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   card: { gap: SPACING.sm },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
@@ -61,7 +61,7 @@ function HeatMapCell({
 }
 
 /** The guesses against the actual directions as a heat map, with the most common miss outlined. */
-export function MatrixCard({
+export const MatrixCard = memo(function MatrixCard({
   matrix,
   isLoading,
 }: {
@@ -122,7 +122,7 @@ export function MatrixCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { gap: SPACING.xs },

@@ -30,8 +30,9 @@ export function ScoreHeader({
   sourceFilter,
   onFilterChange,
 }: ScoreHeaderProps): ReactElement {
-  const { fontScale } = useLayout();
+  const { fontScale, hasLargeText } = useLayout();
   const hasCalls = score.status === 'ready' || score.status === 'emptyFilter';
+  const allSourcesLabel = hasLargeText ? 'All' : 'All markets';
   const sourceLabel = truncateText(
     score.currentSource.shortName,
     Math.round(MAXIMUM_SEGMENT_LENGTH / Math.max(1, fontScale)),
@@ -55,7 +56,7 @@ export function ScoreHeader({
           label="Markets in the score"
           values={SOURCE_FILTERS}
           selectedValue={sourceFilter}
-          formatValue={(value) => (value === 'all' ? 'All markets' : sourceLabel)}
+          formatValue={(value) => (value === 'all' ? allSourcesLabel : sourceLabel)}
           onChange={onFilterChange}
         />
       )}

@@ -16,6 +16,7 @@ export function ScoreScreen(): ReactElement {
   const [sourceFilter, setSourceFilter] = useState<SourceFilter>('all');
   const [section, setSection] = useState<ScoreSection>('recent');
   const score = useScore(sourceFilter);
+  const isLoading = score.status === 'loading';
   const isSplit = useLayout().kind === 'split';
 
   const header = (
@@ -23,8 +24,8 @@ export function ScoreScreen(): ReactElement {
   );
   const cards = (
     <View style={styles.cards}>
-      <AccuracyCard score={score} />
-      <MatrixCard matrix={score.stats.matrix} isLoading={score.status === 'loading'} />
+      <AccuracyCard calls={score.calls} stats={score.stats} isLoading={isLoading} />
+      <MatrixCard matrix={score.stats.matrix} isLoading={isLoading} />
     </View>
   );
   const details =

@@ -14,7 +14,7 @@ import {
   settleApp,
 } from '../../../test/renderApp';
 import { getLogRows, openSection, renderScore } from '../../../test/scoreScreen';
-import { AccuracyCard } from './AccuracyCard';
+import { ScoreHeader } from './ScoreHeader';
 
 const bitcoinFields = { sourceId: 'btc', sourceName: 'Bitcoin', setId: 'bitcoin-set' };
 
@@ -115,9 +115,9 @@ test('no score, reset or export is offered until the whole log has loaded', asyn
 test('a call on the Drill tab does not render the Score tab', async () => {
   await renderScore({ calls: createMatrixCalls([[3]]) });
   await openTab('Drill');
-  const previousProps = screen.UNSAFE_getByType(AccuracyCard).props;
+  const previousProps = screen.UNSAFE_getByType(ScoreHeader).props;
   await makeCalls('Flat');
-  expect(screen.UNSAFE_getByType(AccuracyCard).props).toBe(previousProps);
+  expect(screen.UNSAFE_getByType(ScoreHeader).props).toBe(previousProps);
 });
 
 test('the score includes the calls made since it was last open', async () => {
