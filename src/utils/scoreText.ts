@@ -52,5 +52,5 @@ export function describeContexts(contexts: readonly BreakdownEntry[]): string {
   if (sentences.length > 0) return sentences.join(' ');
   return contexts.every(({ verdict }) => verdict.significance === 'insufficientSample')
     ? `A context needs ${CONTEXT_RULE.minimumCallCount} calls before it can count as a strength or a weakness.`
-    : 'No context stands out from chance so far.';
+    : 'No context differs clearly from chance yet.';
 }

@@ -14,6 +14,7 @@ import { NearbyCalls } from './NearbyCalls';
 import { ReviewChartArea } from './ReviewChartArea';
 
 const MAXIMUM_CARD_WINDOW_FRACTION = 0.35;
+const MINIMUM_LOG_WINDOW_HEIGHT = 500;
 
 /** The chart and result of the selected call. `review.calls` must not be empty. */
 export function CallReview({ review }: { review: Review }): ReactElement {
@@ -25,6 +26,7 @@ export function CallReview({ review }: { review: Review }): ReactElement {
   const fact =
     candleWindow && describeCandleFact(candleWindow.closedCandles, candleWindow.hiddenCandle);
   const isSplit = kind === 'split';
+  const isLandscapePhone = isSplit && height < MINIMUM_LOG_WINDOW_HEIGHT;
 
   const chartPane = (
     <View style={[styles.chartPane, isSplit && styles.leftPane]}>
@@ -36,11 +38,14 @@ export function CallReview({ review }: { review: Review }): ReactElement {
     <View
       style={[styles.resultPane, isShort && styles.shortResultPane, isSplit && styles.rightPane]}
     >
-      {isSplit && <NearbyCalls review={review} />}
+      {isSplit && !isLandscapePhone && <NearbyCalls review={review} />}
       <ScrollView
         alwaysBounceVertical={false}
-        style={[styles.card, !isSplit && { maxHeight: height * MAXIMUM_CARD_WINDOW_FRACTION }]}
-        contentContainerStyle={!isShort && styles.cardContent}
+        style={[
+          !isLandscapePhone && styles.fittedCard,
+          !isSplit && { maxHeight: height * MAXIMUM_CARD_WINDOW_FRACTION },
+        ]}
+        contentContainerStyle={[styles.cardContent, !isShort && styles.tallCardContent]}
       >
         <RevealCard call={call} candle={candleWindow?.hiddenCandle} fact={fact} />
       </ScrollView>
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
   },
   shortResultPane: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   rightPane: { flex: 1 },
-  card: { flexGrow: 0 },
-  cardContent: { minHeight: 176 },
+  fittedCard: { flexGrow: 0 },
+  cardContent: { flexGrow: 1 },
+  tallCardContent: { minHeight: 176 },
 });

@@ -51,8 +51,11 @@ test('a call opens with its chart and result after a shuffle and a restart', asy
 });
 
 test("the result has the reveal's factual line", async () => {
-  const sweepPrices = { o: 100, h: 103, l: 95, c: 102 };
-  const candles = createDailyCandles(31, (index) => (index === 30 ? sweepPrices : BULL_PRICES));
+  const lowsByIndex = { 20: 96, 30: 95 };
+  const candles = createDailyCandles(31, (index) => ({
+    ...BULL_PRICES,
+    l: lowsByIndex[index] ?? BULL_PRICES.l,
+  }));
   await renderScore({ files: [createDemoFile({}, candles)], calls: [fileCall] });
   await openLogRow(0);
   expect(screen.getByText(/^Swept the previous .*low/)).toBeOnTheScreen();

@@ -16,6 +16,7 @@ const ROW_LABELS: Record<Direction, string> = { bull: 'Bullish', flat: 'Flat', b
 
 // The largest scale at which four columns fit the narrowest window.
 const MAXIMUM_FONT_SCALE = 1.25;
+const TALL_WINDOW_HEIGHT = 800;
 const EMPTY_CELL_OPACITY = 0.06;
 const OPACITY_RANGE = 0.32;
 
@@ -68,7 +69,9 @@ export const MatrixCard = memo(function MatrixCard({
   matrix: Matrix;
   isLoading: boolean;
 }): ReactElement {
-  const wordSeparator = useLayout().isNarrow ? '\n' : ' ';
+  const { kind, height, isNarrow } = useLayout();
+  const wordSeparator = isNarrow ? '\n' : ' ';
+  const hasTallRows = kind === 'split' && height >= TALL_WINDOW_HEIGHT;
   const miss = findMostCommonMiss(matrix);
   const largestCount = Math.max(...matrix.flat());
   const captionProps = {
@@ -95,7 +98,7 @@ export const MatrixCard = memo(function MatrixCard({
           ))}
         </View>
         {DIRECTIONS.map((guess) => (
-          <View key={guess} style={styles.row}>
+          <View key={guess} style={[styles.row, { minHeight: hasTallRows ? 64 : 40 }]}>
             <AppText
               aria-hidden
               variant="secondaryStrong"
@@ -129,5 +132,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   column: { width: '24%' },
   columnLabel: { textAlign: 'center' },
-  cell: { minHeight: 40, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.chip },
+  cell: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.chip,
+  },
 });
