@@ -36,6 +36,8 @@ function createFakeStore() {
   const store = {
     displayPrice: '9,99 €' as string | null,
     purchases: [],
+    /** Purchases that iOS lists only after a synchronization. */
+    unsynchronizedPurchases: [],
     finishedPurchaseIds: [],
     canConnect: true,
     isConnected: false,
@@ -111,6 +113,7 @@ function createFakeStore() {
     async syncIOS() {
       store.signInPromptCount += 1;
       if (store.isOffline) throw createError('sync-error');
+      store.purchases.push(...store.unsynchronizedPurchases.splice(0));
       return true;
     },
     async finishTransaction(purchase) {

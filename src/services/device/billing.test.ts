@@ -153,6 +153,13 @@ describe('restore', () => {
     expect(await billing.restore()).toBe('restored');
   });
 
+  if (Platform.OS === 'ios') {
+    test('restores a purchase that only a synchronization finds', async () => {
+      store.unsynchronizedPurchases = [createUnlockPurchase()];
+      expect(await billing.restore()).toBe('restored');
+    });
+  }
+
   test('finds nothing after it has synchronized with the store', async () => {
     expect(await billing.restore()).toBe('nothing');
     expect(store.signInPromptCount).toBe(Platform.OS === 'ios' ? 1 : 0);

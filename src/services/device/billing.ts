@@ -124,11 +124,13 @@ export function createDeviceBilling(): Billing {
       return purchaseFlow;
     },
     async restore() {
+      // Connects, and avoids the sign-in prompt if the device already has the purchase.
       if (await isOwned()) return 'restored';
       await restorePurchases();
+      if (await isOwned()) return 'restored';
       // Rejects while offline, when the store answers a purchase query from its cache.
       await getPrice();
-      return (await isOwned()) ? 'restored' : 'nothing';
+      return 'nothing';
     },
     subscribeToOwnership(listener) {
       ownershipListeners.add(listener);
