@@ -32,15 +32,18 @@ export function BottomPanel({ drill, showsResults }: BottomPanelProps): ReactEle
       ]}
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {showsResults && (
+          // The strip stays mounted, because mounting its icons would be the main cost of Next.
+          <View style={drill.phase === 'reveal' && styles.hidden}>
+            <ResultsStrip />
+          </View>
+        )}
         {drill.phase === 'reveal' ? (
           <RevealCard call={drill.call} candle={drill.candle} fact={drill.fact} />
         ) : (
-          <>
-            {showsResults && <ResultsStrip />}
-            <View style={styles.message}>
-              {drill.phase === 'call' ? <CallPrompt /> : <EndNotice />}
-            </View>
-          </>
+          <View style={styles.message}>
+            {drill.phase === 'call' ? <CallPrompt /> : <EndNotice />}
+          </View>
         )}
       </ScrollView>
       {drill.phase === 'call' ? (
@@ -61,5 +64,6 @@ const styles = StyleSheet.create({
   },
   shortPanel: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   content: { flexGrow: 1, gap: SPACING.xs },
+  hidden: { display: 'none' },
   message: { flexGrow: 1, justifyContent: 'center' },
 });

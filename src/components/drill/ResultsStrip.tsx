@@ -15,6 +15,20 @@ import { Icon } from '../common/Icon';
 const RESULT_COUNT = 10;
 const NARROW_RESULT_COUNT = 8;
 
+const ResultSlot = memo(function ResultSlot({ isCorrect }: { isCorrect: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.slot, styles.filledSlot]}>
+      <Icon
+        glyph={isCorrect ? Check : X}
+        color={isCorrect ? 'bull' : 'textMuted'}
+        size={12}
+        strokeWidth={3}
+      />
+    </View>
+  );
+});
+
 /** The latest results, oldest first, and the current streak. */
 export const ResultsStrip = memo(function ResultsStrip(): ReactElement {
   const styles = useStyles();
@@ -30,14 +44,7 @@ export const ResultsStrip = memo(function ResultsStrip(): ReactElement {
   return (
     <View accessible aria-label={summary} style={styles.strip}>
       {calls.map(({ id, correct }) => (
-        <View key={id} style={[styles.slot, styles.filledSlot]}>
-          <Icon
-            glyph={correct ? Check : X}
-            color={correct ? 'bull' : 'textMuted'}
-            size={12}
-            strokeWidth={3}
-          />
-        </View>
+        <ResultSlot key={id} isCorrect={correct} />
       ))}
       {Array.from({ length: resultCount - calls.length }, (_, slotIndex) => (
         <View key={slotIndex} style={[styles.slot, styles.emptySlot]} />

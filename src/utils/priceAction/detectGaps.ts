@@ -1,6 +1,6 @@
 import type { Candle } from '../candle';
 import { createFeature, type PriceActionFeature } from './feature';
-import { enqueueBelowPrice } from './priceQueue';
+import { dequeueFeature, enqueueFeature, getMinimumKey, type PriceQueue } from './priceQueue';
 import { isBullishGap } from './rules';
 
 export function detectBullishGaps(
@@ -8,21 +8,17 @@ export function detectBullishGaps(
   atrs: readonly number[],
 ): PriceActionFeature[] {
   const gaps: PriceActionFeature[] = [];
-  const unfilledGaps: PriceActionFeature[] = [];
+  // The key is the negated bottom, so that the highest gap is first.
+  const unfilledGaps: PriceQueue = [];
   let first: Candle | undefined;
   let middle: Candle | undefined;
 
   candles.forEach((candle, index) => {
-    let nearestGap = unfilledGaps.at(-1);
-    while (nearestGap && candle.l <= nearestGap.bottomPrice) {
-      nearestGap.endIndex = index;
-      unfilledGaps.pop();
-      nearestGap = unfilledGaps.at(-1);
-    }
+    while (getMinimumKey(unfilledGaps) <= -candle.l) dequeueFeature(unfilledGaps).endIndex = index;
     if (first && middle && isBullishGap(first, middle, candle, atrs[index - 1] ?? NaN)) {
       const gap = createFeature('fairValueGap', 'up', index - 1, index, first.h, candle.l);
       gaps.push(gap);
-      enqueueBelowPrice(unfilledGaps, gap);
+      enqueueFeature(unfilledGaps, -gap.bottomPrice, gap);
     }
     first = middle;
     middle = candle;

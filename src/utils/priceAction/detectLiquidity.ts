@@ -5,7 +5,6 @@ import {
   mirrorCandle,
   type PriceActionFeature,
 } from './feature';
-import { enqueueAbovePrice } from './priceQueue';
 import { areLevelsEqual, isSweepOfHigh } from './rules';
 
 const SWING_CONFIRMATION_DELAY = 2;
@@ -29,6 +28,7 @@ export function detectLiquidityAtHighs(
   const highs = candles.map((candle) => candle.h);
   const swings: PriceActionFeature[] = [];
   const sweeps: PriceActionFeature[] = [];
+  // A swing has exceeded every lower one before it, so the last of this stack is the lowest.
   const restingSwings: PriceActionFeature[] = [];
 
   candles.forEach((candle, index) => {
@@ -52,7 +52,7 @@ export function detectLiquidityAtHighs(
       swing.relatedSwingIndex = nearestSwing.originIndex;
     }
     swings.push(swing);
-    enqueueAbovePrice(restingSwings, swing);
+    restingSwings.push(swing);
   });
   return { swings, sweeps };
 }

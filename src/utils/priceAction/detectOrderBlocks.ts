@@ -1,7 +1,7 @@
 import { getElement } from '../arrays';
 import type { Candle } from '../candle';
 import { createFeature, type PriceActionFeature } from './feature';
-import { enqueueAbovePrice, enqueueBelowPrice } from './priceQueue';
+import { dequeueFeature, enqueueFeature, getMinimumKey, type PriceQueue } from './priceQueue';
 
 const MAXIMUM_DISPLACEMENT_DISTANCE = 10;
 
@@ -16,31 +16,24 @@ export function detectBullishOrderBlocks(
   displacements: readonly PriceActionFeature[],
 ): PriceActionFeature[] {
   const blocks: PriceActionFeature[] = [];
-  const validBlocks: PriceActionFeature[] = [];
-  const unbrokenSwings: PriceActionFeature[] = [];
+  // A block's key is its negated low, so that the highest block is first.
+  const validBlocks: PriceQueue = [];
+  const unbrokenSwings: PriceQueue = [];
   let swingCount = 0;
   let displacementCount = 0;
   let candidateIndex: number | null = null;
   let hasLegDisplacement = false;
 
   candles.forEach(({ o, c }, index) => {
-    let nearestBlock = validBlocks.at(-1);
-    while (nearestBlock && c < nearestBlock.bottomPrice) {
-      nearestBlock.endIndex = index;
-      validBlocks.pop();
-      nearestBlock = validBlocks.at(-1);
-    }
+    while (getMinimumKey(validBlocks) < -c) dequeueFeature(validBlocks).endIndex = index;
 
     const swing = swingHighs[swingCount];
     if (swing?.confirmedIndex === index) {
       swingCount += 1;
-      enqueueAbovePrice(unbrokenSwings, swing);
+      enqueueFeature(unbrokenSwings, swing.topPrice, swing);
     }
-    let breaksSwing = false;
-    while (c > (unbrokenSwings.at(-1)?.topPrice ?? Infinity)) {
-      unbrokenSwings.pop();
-      breaksSwing = true;
-    }
+    const breaksSwing = getMinimumKey(unbrokenSwings) < c;
+    while (getMinimumKey(unbrokenSwings) < c) dequeueFeature(unbrokenSwings);
 
     if (c < o) {
       candidateIndex = index;
@@ -55,7 +48,7 @@ export function detectBullishOrderBlocks(
       const { l, h } = getElement(candles, candidateIndex);
       const block = createFeature('orderBlock', 'up', candidateIndex, index, l, h);
       blocks.push(block);
-      enqueueBelowPrice(validBlocks, block);
+      enqueueFeature(validBlocks, -l, block);
       candidateIndex = null;
     }
   });
