@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { createStylesHook } from '../../hooks/useTheme';
 import type { Candle, Timeframe } from '../../utils/candle';
 import type { ChartFrame } from '../../utils/chart/chartFrame';
 import { computeDateTicks, DATE_LABEL_WIDTH } from '../../utils/chart/dateTicks';
@@ -19,17 +19,17 @@ export const DateAxis = memo(function DateAxis({
   timeframe,
   showsYear,
 }: DateAxisProps): ReactElement[] {
+  const styles = useStyles();
   return computeDateTicks(candles, frame, timeframe, showsYear).map(({ x, label }, tickIndex) => (
     <ChartLabel
       key={tickIndex}
       testID="date-label"
       style={[styles.label, { left: x - DATE_LABEL_WIDTH / 2, top: frame.plotHeight + SPACING.xs }]}
-    >
-      {label}
-    </ChartLabel>
+      text={label}
+    />
   ));
 });
 
-const styles = StyleSheet.create({
-  label: { width: DATE_LABEL_WIDTH, textAlign: 'center' },
-});
+const useStyles = createStylesHook((colors) => ({
+  label: { width: DATE_LABEL_WIDTH, textAlign: 'center', color: colors.textMuted },
+}));

@@ -44,13 +44,13 @@ export const OverlayLayer = memo(function OverlayLayer({
         <ChartLabel
           key={labelIndex}
           testID="overlay-label"
-          variant="captionStrong"
-          color={MARK_PAINTS[style].color}
-          isTabular={false}
-          style={[styles.label, { left, top, width: right - left }]}
-        >
-          {text}
-        </ChartLabel>
+          text={text}
+          isStrong
+          style={[
+            styles.label,
+            { color: colors[MARK_PAINTS[style].color], left, top, width: right - left },
+          ]}
+        />
       ))}
     </>
   );
@@ -60,6 +60,8 @@ const useStyles = createStylesHook((colors) => ({
   paths: { position: 'absolute' },
   // The background keeps lines and tints from crossing the text.
   label: {
+    // Tabular figures would widen the hyphen beyond LABEL_TEXT_WIDTHS.
+    fontVariant: ['proportional-nums'],
     textAlign: 'center',
     borderRadius: 3,
     backgroundColor: applyOpacity(colors.background, 0.9),

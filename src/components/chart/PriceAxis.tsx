@@ -46,10 +46,16 @@ export const PriceAxis = memo(function PriceAxis({
       </Svg>
       {ticks
         .filter(({ y }) => Math.abs(y - openY) >= OPEN_LABEL_CLEARANCE)
-        .map(({ y, label }) => (
-          <ChartLabel key={label} style={{ left: plotWidth + 7, top: y - CHART_LABEL_HEIGHT / 2 }}>
-            {label}
-          </ChartLabel>
+        .map(({ y, label }, tickIndex) => (
+          <ChartLabel
+            key={tickIndex}
+            text={label}
+            style={{
+              color: colors.textMuted,
+              left: plotWidth + 7,
+              top: y - CHART_LABEL_HEIGHT / 2,
+            }}
+          />
         ))}
       <View
         style={[
@@ -57,9 +63,7 @@ export const PriceAxis = memo(function PriceAxis({
           { left: plotWidth + 1, width: axisWidth - 5, top: openY - OPEN_LABEL_HEIGHT / 2 },
         ]}
       >
-        <ChartLabel variant="captionStrong" color="onAccent">
-          {formatNumber(open, priceDecimals)}
-        </ChartLabel>
+        <ChartLabel text={formatNumber(open, priceDecimals)} isStrong style={styles.openText} />
       </View>
     </>
   );
@@ -67,6 +71,7 @@ export const PriceAxis = memo(function PriceAxis({
 
 const useStyles = createStylesHook((colors) => ({
   lines: { position: 'absolute' },
+  openText: { color: colors.onAccent },
   openLabel: {
     position: 'absolute',
     height: OPEN_LABEL_HEIGHT,

@@ -4,10 +4,9 @@ import type { Drill } from '../../hooks/useDrill';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../utils/theme';
 import { RevealCard } from '../reveal/RevealCard';
-import { CallButtons } from './CallButtons';
 import { CallPrompt } from './CallPrompt';
+import { DrillControls } from './DrillControls';
 import { EndNotice } from './EndNotice';
-import { NextButton } from './NextButton';
 import { ResultsStrip } from './ResultsStrip';
 
 const PANEL_HEIGHT = 256;
@@ -46,11 +45,7 @@ export function BottomPanel({ drill, showsResults }: BottomPanelProps): ReactEle
           </View>
         )}
       </ScrollView>
-      {drill.phase === 'call' ? (
-        <CallButtons />
-      ) : (
-        <NextButton key={drill.phase} phase={drill.phase} />
-      )}
+      <DrillControls phase={drill.phase} />
     </View>
   );
 }

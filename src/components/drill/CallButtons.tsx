@@ -4,7 +4,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useActivationGuard } from '../../hooks/useActivationGuard';
 import { useLayout } from '../../hooks/useLayout';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTheme } from '../../hooks/useTheme';
@@ -25,15 +25,19 @@ const GUESS_ICONS: Record<Direction, LucideIcon> = {
 // The largest scale at which "bearish" fits the narrowest button.
 const MAXIMUM_FONT_SCALE = 1.6;
 
-export const CallButtons = memo(function CallButtons(): ReactElement {
+export const CallButtons = memo(function CallButtons({
+  isVisible,
+}: {
+  isVisible: boolean;
+}): ReactElement {
   const runtime = useRuntime();
   const { scheme, colors } = useTheme();
   const { kind, isShort, isNarrow } = useLayout();
-  const isGuarding = useDoubleTapGuard();
+  const isGuarding = useActivationGuard(isVisible);
   const isStacked = kind === 'folded';
 
   return (
-    <View style={isStacked ? styles.column : styles.row}>
+    <View style={[isStacked ? styles.column : styles.row, !isVisible && styles.hidden]}>
       {DIRECTIONS.map((guess) => (
         <Touchable
           key={guess}
@@ -67,6 +71,7 @@ export const CallButtons = memo(function CallButtons(): ReactElement {
 });
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   row: { flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1, justifyContent: 'flex-end', gap: SPACING.sm },
   button: {

@@ -5,13 +5,12 @@ import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../utils/theme';
 import { RevealColumn } from '../reveal/RevealColumn';
 import { RevealHeadline } from '../reveal/RevealHeadline';
-import { CallButtons } from './CallButtons';
 import { CallPrompt } from './CallPrompt';
 import { DrillChart } from './DrillChart';
+import { DrillControls } from './DrillControls';
 import { DrillHeader } from './DrillHeader';
 import { EndNotice } from './EndNotice';
 import { IntroCard } from './IntroCard';
-import { NextButton } from './NextButton';
 import { ResultsStrip } from './ResultsStrip';
 
 const CONTROLS_WIDTH = 92;
@@ -27,11 +26,7 @@ export function FoldedDrill({ drill }: { drill: Drill }): ReactElement {
         <DrillChart drill={drill} />
         <View style={[styles.controls, { width: CONTROLS_WIDTH * Math.sqrt(fontScale) }]}>
           {drill.phase === 'reveal' && <RevealColumn call={drill.call} candle={drill.candle} />}
-          {drill.phase === 'call' ? (
-            <CallButtons />
-          ) : (
-            <NextButton key={drill.phase} phase={drill.phase} />
-          )}
+          <DrillControls phase={drill.phase} />
         </View>
         <IntroCard />
       </View>

@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { memo, type ReactElement } from 'react';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useActivationGuard } from '../../hooks/useActivationGuard';
 import { useLayout } from '../../hooks/useLayout';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -16,16 +16,18 @@ const ACTIONS_BY_PHASE = {
   ended: { label: 'Restart', icon: RotateCcw, advance: restartSet },
 };
 
-/** Leaves `phase`. Give it `phase` as its key, so that each phase restarts the double-tap guard. */
+/** Leaves `phase`. */
 export const NextButton = memo(function NextButton({
   phase,
+  isVisible,
 }: {
   phase: 'reveal' | 'ended';
+  isVisible: boolean;
 }): ReactElement {
   const styles = useStyles();
   const runtime = useRuntime();
   const { kind, isShort } = useLayout();
-  const isGuarding = useDoubleTapGuard();
+  const isGuarding = useActivationGuard(isVisible);
   const { label, icon, advance } = ACTIONS_BY_PHASE[phase];
   return (
     <Touchable
@@ -36,6 +38,7 @@ export const NextButton = memo(function NextButton({
         styles.button,
         isShort && styles.shortButton,
         kind === 'folded' && styles.stackedButton,
+        !isVisible && styles.hidden,
       ]}
     >
       <AppText
@@ -62,6 +65,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.button,
     backgroundColor: colors.accentFill,
   },
+  hidden: { display: 'none' },
   shortButton: { minHeight: MINIMUM_TOUCH_SIZE },
   stackedButton: { minHeight: 76, flexDirection: 'column-reverse', gap: SPACING.xs },
   label: { textAlign: 'center' },
