@@ -35,7 +35,7 @@ const SECTIONS: DocumentSection[] = [
       {
         icon: ChartCandlestick,
         title: 'Indexes and gold',
-        text: 'Fitted to the volatility, gaps and candle shapes of Nasdaq-100, S&P 500 and gold futures, spot gold and an S&P 500 ETF. The app holds only the fitted figures, not their prices.',
+        text: 'Fitted to the volatility, gaps and candle shapes of Nasdaq-100, S&P 500 and gold futures and an S&P 500 ETF. The app holds only the fitted figures, not their prices.',
       },
       {
         icon: Bitcoin,
