@@ -16,7 +16,7 @@ export const REVIEWABLE_CALL_COUNT = 200;
 /** Removes the simulated candles that no set and none of the latest calls refer to. */
 export function removeUnusedSetCandles({ store, records }: AppRuntime): void {
   const { sets, pendingSet, callChunks, isCallLogLoaded } = store.getState();
-  const areReferencesKnown = isCallLogLoaded && records.listUnreadableKeys().length === 0;
+  const areReferencesKnown = isCallLogLoaded && records.haveAllReadsSucceeded();
   if (!areReferencesKnown) return;
 
   const usedSetIds = new Set([

@@ -21,20 +21,26 @@ function updateCandleCount(set: CandleSet): CandleSet {
   return candleCount > set.candleCount ? { ...set, candleCount } : set;
 }
 
+/** Returns the current set, or undefined while another one is being opened. */
+function getSettledSet({ store }: AppRuntime): CandleSet | undefined {
+  const state = store.getState();
+  return state.pendingSet ? undefined : selectCurrentSet(state);
+}
+
 /** Resumes the saved set of `sourceId` on `timeframe`, or creates one. */
-export function openSource(
+export async function openSource(
   runtime: AppRuntime,
   sourceId: string,
   timeframe: Timeframe,
 ): Promise<void> {
   const savedSet = runtime.store.getState().sets[getSetKey(sourceId, timeframe)];
-  const isResumable =
-    savedSet &&
-    (!isMarketKey(sourceId) || runtime.records.hasKey(SET_CANDLES_PREFIX + savedSet.id));
-  return openSet(
-    runtime,
-    isResumable ? updateCandleCount(savedSet) : createSet(runtime, sourceId, timeframe),
-  );
+  const set = savedSet ? updateCandleCount(savedSet) : createSet(runtime, sourceId, timeframe);
+  await openSet(runtime, set);
+
+  // Reading invalid candles removes their key. A simulated market can replace them.
+  const hasLostCandles =
+    isMarketKey(sourceId) && !runtime.records.hasKey(SET_CANDLES_PREFIX + set.id);
+  if (hasLostCandles && getSettledSet(runtime) === set) await restartSet(runtime);
 }
 
 /** Opens the current source on `timeframe`, else that timeframe's last source, else the default. */
@@ -45,12 +51,6 @@ export function openTimeframe(runtime: AppRuntime, timeframe: Timeframe): Promis
     settings.lastSourceIdByTimeframe[timeframe],
   ]);
   return openSource(runtime, source.id, timeframe);
-}
-
-/** Returns the current set, or undefined while another one is being opened. */
-function getSettledSet({ store }: AppRuntime): CandleSet | undefined {
-  const state = store.getState();
-  return state.pendingSet ? undefined : selectCurrentSet(state);
 }
 
 /** Creates a set that starts over. On a finite series, it keeps the record of called candles. */

@@ -26,6 +26,8 @@ export interface RecordStore {
   retryPendingWrites(): Promise<boolean>;
   /** Lists the keys whose last read failed. Their values may be intact, so they are not written. */
   listUnreadableKeys(): string[];
+  /** True if no record has been invalid since launch, and none is unreadable. */
+  haveAllReadsSucceeded(): boolean;
 }
 
 export async function openRecordStore(
@@ -34,6 +36,7 @@ export async function openRecordStore(
 ): Promise<RecordStore> {
   const storedKeys = new Set(await storage.getAllKeys());
   const unreadableKeys = new Set<string>();
+  let hasFoundInvalidRecord = false;
   const queue = createWriteQueue(storage, () => onProblem('writeFailed'));
 
   function listKeys(prefix: string): string[] {
@@ -72,6 +75,7 @@ export async function openRecordStore(
       { key: `${prefix}${listKeys(prefix).length}`, value },
       { key, value: null },
     ]);
+    hasFoundInvalidRecord = true;
     onProblem('invalidRecord');
   }
 
@@ -99,5 +103,6 @@ export async function openRecordStore(
     },
     retryPendingWrites: () => queue.enqueue([]),
     listUnreadableKeys: () => [...unreadableKeys],
+    haveAllReadsSucceeded: () => !hasFoundInvalidRecord && unreadableKeys.size === 0,
   };
 }
