@@ -13,6 +13,7 @@ export function ImportLink(): ReactElement {
   const runtime = useRuntime();
   const navigation = useNavigation();
   const hasFiles = useAppState((state) => state.files.length > 0);
+  const label = hasFiles ? 'Import or manage files' : 'Import a CSV file';
 
   function handlePress(): void {
     closeSheet(runtime);
@@ -20,10 +21,10 @@ export function ImportLink(): ReactElement {
   }
 
   return (
-    <Touchable onPress={handlePress} style={styles.row}>
+    <Touchable aria-label={label} onPress={handlePress} style={styles.row}>
       <Icon glyph={FilePlus} color="accent" />
       <AppText variant="bodyStrong" color="accent" style={styles.label}>
-        {hasFiles ? 'Import or manage files' : 'Import a CSV file'}
+        {label}
       </AppText>
     </Touchable>
   );
