@@ -59,5 +59,6 @@ function createRow(call: Call): (string | number | boolean | null)[] {
 
 /** Formats one CSV record for each of `calls`, which must not be empty. Each ends in a line break. */
 export function formatCsvRows(calls: readonly Call[]): string {
-  return unparse(calls.map(createRow), UNPARSE_CONFIG) + LINE_BREAK;
+  // Unlike +, join flattens the concatenated string now, and not with all other batches at the end.
+  return [unparse(calls.map(createRow), UNPARSE_CONFIG), LINE_BREAK].join('');
 }

@@ -17,6 +17,8 @@ import { Breakdown } from './Breakdown';
 import { SectionTabs, type ScoreSection } from './SectionTabs';
 
 const LOG_CALL_COUNT = 50;
+// Half of FlashList's default, so that opening the tab renders fewer rows that are off screen.
+const DRAW_DISTANCE = 125;
 
 // By default FlashList keeps its first visible row in place, which would scroll past new calls.
 const SCROLL_ANCHORING = { disabled: true };
@@ -87,6 +89,7 @@ export function ScoreDetails({
         ListEmptyComponent={
           showsMissesOnly ? <NoMissesCard /> : <Breakdown groups={stats.groups} />
         }
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.list}
       />
