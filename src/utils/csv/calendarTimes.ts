@@ -22,7 +22,7 @@ const MONTH_NAME = String.raw`([a-zäéû]{3,10})\.?`;
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th)?`;
 const YEAR = String.raw`([12]\d{3}|\d\d)(?!\d)`;
 /** Groups 4 to 7: the hour, minute, second and AM or PM. */
-const CLOCK = String.raw`(?:[T ,_]*(\d\d?)(?:[:.]?(\d\d)(?:[:.]?(\d\d)(?:[.,]\d+)?)?)?\s?([AP]M)?)?`;
+const CLOCK = String.raw`(?:[T ,_]*(\d\d?)(?:[:.]?(\d\d)(?:[:.]?(\d\d)(?:[.,]\d+)?)?)?(?:[\s-]?([AP]M))?)?`;
 /** Groups 8 to 11: a name of UTC, and an offset's sign, hours and minutes. Other names are ignored. */
 const ZONE = String.raw` ?(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?(?: ?[a-z(][\w/ ()]*)?`;
 
@@ -71,6 +71,8 @@ type DateReader = (match: RegExpExecArray, dateOrder: DateOrder) => number;
 const readYearFirst: DateReader = (match) => parseDate(match[1], match[2], match[3]);
 const readDayFirst: DateReader = (match) => parseDate(match[3], match[2], match[1]);
 const readMonthFirst: DateReader = (match) => parseDate(match[3], match[1], match[2]);
+const readYearAndMonth: DateReader = (match) => parseDate(match[1], match[2], '1');
+const readMonthAndYear: DateReader = (match) => parseDate(match[2], match[1], '1');
 const readInFileOrder: DateReader = (match, dateOrder) =>
   (dateOrder === 'dayFirst' ? readDayFirst : readMonthFirst)(match, dateOrder);
 
@@ -98,6 +100,9 @@ export const TEXT_PARSERS = [
   createCalendarParser(YEAR_LAST_DATE, readInFileOrder),
   createCalendarParser(`${WEEKDAY}${DAY}[-/. ]*${MONTH_NAME}[-/, ]*${YEAR}`, readDayFirst),
   createCalendarParser(`${WEEKDAY}${MONTH_NAME}[-/ ]${DAY}[-/, ]+${YEAR}`, readMonthFirst),
+  // Months are read so that a monthly file is rejected for its timeframe, not for its dates.
+  createCalendarParser(String.raw`([12]\d{3})[-/](\d\d)()$`, readYearAndMonth),
+  createCalendarParser(String.raw`${MONTH_NAME}[- ]([12]\d{3})()$`, readMonthAndYear),
 ];
 
 export const parseCompactTime = createCalendarParser(

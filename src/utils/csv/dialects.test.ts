@@ -21,6 +21,7 @@ const TIME_FORMATTERS = [
     'dd/MM/yyyy HH:mm',
     'M/d/yyyy h:mm a',
     'M/d/yy H:mm',
+    'yyyy-MM-dd hh-a',
     'dd-MMM-yy HH:mm',
     'MMM d, yyyy HH:mm',
     'EEEE, MMMM do, yyyy h:mm:ss a',

@@ -40,6 +40,18 @@ test('accented names saved by a Windows spreadsheet are recognized', () => {
   expect(parseBytes(Buffer.from(lines.join('\n'), 'latin1')).candles[0]).toEqual(FIRST_CANDLE);
 });
 
+test('a time column with a longer name is found among other numbers', () => {
+  const rows = createTimes(30).map((timeMs, index) => `${index},${timeMs},${PRICES}`);
+  expect(parseLines(['id,open_time_ms,open,high,low,close', ...rows]).candles[0]).toEqual(
+    FIRST_CANDLE,
+  );
+});
+
+test('thousands of rows of bare delimiters below the data are skipped', () => {
+  const lines = [HEADER, ...createRows(createTimes(30)), ...Array(5000).fill(',,,,,')];
+  expect(parseLines(lines).summary).toMatchObject({ candleCount: 30, skippedRowCount: 5000 });
+});
+
 test('a title with an unbalanced quote hides no rows', () => {
   expect(parseTable(['"Daily prices', HEADER], PRICES).candles).toHaveLength(30);
 });

@@ -33,6 +33,8 @@ export interface TableLayout {
 const SAMPLE_ROW_COUNT = 25;
 /** Bounds the search for a time column that has no known name. */
 const MAXIMUM_UNNAMED_TIME_INDEX = 30;
+/** Matches `Trading Date` and `open_time_ms`, but not `Close time` or `Last updated`. */
+const AFFIXED_TIME_NAME = /^(?!.*(close|end|high|low|update|expir)).*(date|time|unix)/;
 const CLOCK_WITH_COLON = /^\d\d?:\d\d/;
 const COMPACT_CLOCK = /^\d{1,6}$/;
 
@@ -57,7 +59,11 @@ export function createMissingColumnError(
 }
 
 function findTimeIndex(rows: readonly Row[], header: Header | undefined): number {
-  const namedIndexes = findNamedColumns(header?.normalizedNames ?? [], 'time');
+  const names = header?.normalizedNames ?? [];
+  const namedIndexes = [
+    ...findNamedColumns(names, 'time'),
+    ...names.flatMap((name, index) => (AFFIXED_TIME_NAME.test(name) ? [index] : [])),
+  ];
   const columnCount = Math.min(max(rows, (row) => row.length) ?? 0, MAXIMUM_UNNAMED_TIME_INDEX);
   // A price or a volume can look like a numeric time, so only the leading column may hold one.
   const unnamedIndexes = range(columnCount).filter(

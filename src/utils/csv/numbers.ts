@@ -18,6 +18,8 @@ function createPricePattern(decimalSeparator: string, groupSeparator: string): R
 }
 
 const PRICE_PATTERNS = { '.': createPricePattern('.', ','), ',': createPricePattern(',', '.') };
+/** Bounds the time that a pattern spends on a cell of other text. */
+const MAXIMUM_PRICE_LENGTH = 64;
 const NON_DIGITS = /\D/g;
 const DIGIT = /\d/;
 
@@ -30,7 +32,7 @@ export function parsePrice(text: string, decimalSeparator: DecimalSeparator): nu
   const plainValue = decimalSeparator === '.' ? Number(text) : NaN;
   if (plainValue > 0) return plainValue;
 
-  const match = PRICE_PATTERNS[decimalSeparator].exec(text);
+  const match = text.length <= MAXIMUM_PRICE_LENGTH && PRICE_PATTERNS[decimalSeparator].exec(text);
   if (!match) return NaN;
   const integer = match[2] ?? '';
   const digits = integer.length > 3 ? integer.replace(NON_DIGITS, '') : integer;

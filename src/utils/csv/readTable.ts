@@ -40,9 +40,9 @@ function extractPriceRow(row: Row, { columns }: TableLayout): PriceRow {
   };
 }
 
-/** Blank lines, footers and further header rows are not data, so they do not count as empty rows. */
+/** Titles, footers and further header rows are not data, so they do not count as empty rows. */
 function isEmptyDataRow(row: Row, layout: TableLayout, isBelowData: boolean): boolean {
-  if (row.every(isBlank)) return row.length > 1 && isBelowData;
+  if (row.every(isBlank)) return isBelowData;
   return canParseTime(layout.parseTime, getTimeText(row, layout.columns));
 }
 
@@ -81,6 +81,7 @@ export function* readTable(bytes: Uint8Array): Task<Table> {
 
   function collectRows(batchRows: readonly Row[], tableLayout: TableLayout): void {
     batchRows.forEach((row) => {
+      if (row.length === 1) return;
       const priceRow = extractPriceRow(row, tableLayout);
       const { open, high, low, close } = priceRow;
       if (hasDigit(close) || hasDigit(open + high + low)) rows.push(priceRow);

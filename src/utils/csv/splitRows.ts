@@ -1,5 +1,6 @@
 import { greatest, median } from 'd3-array';
 import Papa from 'papaparse';
+import { hasDigit } from './numbers';
 import { sampleEvenly } from './sampling';
 
 export type Row = readonly string[];
@@ -28,13 +29,19 @@ export function splitRows(text: string, delimiter: string): Row[] {
   // An unbalanced quote would absorb the lines after it into one cell.
   return errors.length === 0
     ? data
-    : unpaddedText.split('\n').flatMap((line) => (line === '' ? [] : parseText(line).data));
+    : unpaddedText
+        .split('\n')
+        .flatMap((line) => (line.includes(delimiter) ? parseText(line).data : []));
 }
 
 /** Papa Parse's own guess reads only the first ten lines, so title rows mislead it. */
 export function detectDelimiter(text: string): string {
-  const lines = text.split('\n').filter((line) => !isBlank(line));
-  const sampleText = sampleEvenly(lines, SAMPLE_LINE_COUNT).join('\n');
+  const lines = text.split('\n');
+  // A spreadsheet can append thousands of rows without values.
+  const sampleText = sampleEvenly(
+    hasDigit(text) ? lines.filter(hasDigit) : lines,
+    SAMPLE_LINE_COUNT,
+  ).join('\n');
   const countCells = (delimiter: string): number =>
     median(
       splitRows(sampleText, delimiter),

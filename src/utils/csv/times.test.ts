@@ -104,6 +104,13 @@ describe('trading dates', () => {
 });
 
 describe('timeframe', () => {
+  test.each(['yyyy-MM', 'MMM yyyy'])('months written as %s are rejected', (pattern) => {
+    const times = Array.from({ length: 30 }, (_, month) => Date.UTC(2020, month, 1));
+    expect(parseTimeTexts(formatTimes(times, pattern)).rejection.cause).toBe(
+      'unsupported-timeframe',
+    );
+  });
+
   test.each([1, 2, 3, 6, 12, 48, 72, 336])('bars %i hours apart are rejected', (hourCount) => {
     const gapMs = hourCount * HOUR_MS;
     expect(parseTimes(createTimes(40, gapMs)).rejection).toEqual({
