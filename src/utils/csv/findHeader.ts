@@ -1,7 +1,7 @@
 import { greatest } from 'd3-array';
 import { findNamedColumns, normalizeName, PRICE_COLUMNS, type PriceColumn } from './columnNames';
 import { hasDigit } from './numbers';
-import { isBlank, type Row } from './splitRows';
+import { countFilledCells, isBlank, type Row } from './splitRows';
 
 export type PriceIndexes = Partial<Record<PriceColumn, number>>;
 
@@ -58,8 +58,7 @@ function isValue(cell: string): boolean {
 function isDataRow(row: Row): boolean {
   const valueCount = row.filter(isValue).length;
   return (
-    row.filter(hasDigit).length > PRICE_COLUMNS.length &&
-    valueCount >= row.filter((cell) => !isBlank(cell)).length / 2
+    row.filter(hasDigit).length > PRICE_COLUMNS.length && valueCount >= countFilledCells(row) / 2
   );
 }
 

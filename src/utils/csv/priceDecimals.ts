@@ -1,6 +1,6 @@
-import { median, min, range } from 'd3-array';
+import { min, range } from 'd3-array';
 import type { Candle } from '../candle';
-import { sampleEvenly } from './sampling';
+import { findMedian, sampleEvenly } from './sampling';
 
 const SAMPLE_CANDLE_COUNT = 250;
 const MEDIAN_PRICE_DIGIT_COUNT = 6;
@@ -24,7 +24,7 @@ export function selectPriceDecimals(candles: readonly Candle[]): number {
   ]);
   const usefulDecimals = Math.max(
     CENT_DECIMALS,
-    countDecimals(median(prices) ?? 1, MEDIAN_PRICE_DIGIT_COUNT),
+    countDecimals(findMedian(prices) ?? 1, MEDIAN_PRICE_DIGIT_COUNT),
     countDecimals(min(prices) ?? 1, LOWEST_PRICE_DIGIT_COUNT),
   );
   const decimalLimit = Math.min(usefulDecimals, MAXIMUM_DECIMALS);

@@ -15,3 +15,11 @@ export function holdsForMajority<Value>(
 ): boolean {
   return values.filter(predicate).length > values.length / 2;
 }
+
+/**
+ * Returns the upper median. d3's `median` passes an iterator to Float64Array.from, which Hermes
+ * 0.12 reads as empty.
+ */
+export function findMedian(values: readonly number[]): number | undefined {
+  return [...values].sort((left, right) => left - right)[Math.floor(values.length / 2)];
+}

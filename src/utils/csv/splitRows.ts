@@ -1,7 +1,7 @@
-import { greatest, median } from 'd3-array';
+import { greatest } from 'd3-array';
 import Papa from 'papaparse';
 import { hasDigit } from './numbers';
-import { sampleEvenly } from './sampling';
+import { findMedian, sampleEvenly } from './sampling';
 
 export type Row = readonly string[];
 
@@ -15,6 +15,10 @@ const PADDED_OPENING_QUOTE = /(^|[,;|\t\n]) +"/g;
 
 export function isBlank(cell: string): boolean {
   return cell.trim() === '';
+}
+
+export function countFilledCells(row: Row): number {
+  return row.filter((cell) => !isBlank(cell)).length;
 }
 
 export function getCell(row: Row, columnIndex: number | undefined): string {
@@ -43,10 +47,7 @@ export function detectDelimiter(text: string): string {
     SAMPLE_LINE_COUNT,
   ).join('\n');
   const countCells = (delimiter: string): number =>
-    median(
-      splitRows(sampleText, delimiter),
-      (row) => row.filter((cell) => !isBlank(cell)).length,
-    ) ?? 0;
+    findMedian(splitRows(sampleText, delimiter).map(countFilledCells)) ?? 0;
   // `greatest` returns the first of equal values, so the order of DELIMITERS breaks ties.
   return (
     greatest(DELIMITERS, (delimiter) =>
