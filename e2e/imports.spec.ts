@@ -40,6 +40,14 @@ test('a cancelled swipe leaves the file usable', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Flat', exact: true })).toBeVisible();
 });
 
+test('a short swipe neither deletes nor opens the file', async ({ page }) => {
+  await openPreviewWithFile(page);
+  await dragFileRow(page, FILE_NAME, 20);
+  await page.mouse.up();
+  await pressButton(page, `Delete ${FILE_NAME}`);
+  await expect(page.getByText('Delete this file?')).toBeVisible();
+});
+
 test('a rejected file is explained', async ({ page }) => {
   await openPreview(page);
   await openImportsScreen(page);

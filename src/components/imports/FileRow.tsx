@@ -21,39 +21,46 @@ export function FileRow({ file }: { file: ImportedFile }): ReactElement {
 
   return (
     <SwipeToDelete onSwipe={requestDeletion}>
-      <Touchable
-        aria-label={[file.fileName, description, ...notes.map((note) => note.text)].join('. ')}
-        accessibilityHint="Opens the drill on this file"
-        onPress={openDrill}
-        style={styles.row}
-      >
-        <View style={styles.summary}>
-          <View style={styles.text}>
-            <AppText variant="bodyStrong" numberOfLines={hasLargeText ? 3 : 2}>
-              {file.fileName}
-            </AppText>
-            <AppText variant="secondary" color="textMuted">
-              {description}
-            </AppText>
+      {(isSwiping) => (
+        <>
+          <Touchable
+            aria-label={[file.fileName, description, ...notes.map((note) => note.text)].join('. ')}
+            accessibilityHint="Opens the drill on this file"
+            disabled={isSwiping}
+            onPress={openDrill}
+            style={styles.row}
+          >
+            <View style={styles.summary}>
+              <View style={styles.text}>
+                <AppText variant="bodyStrong" numberOfLines={hasLargeText ? 3 : 2}>
+                  {file.fileName}
+                </AppText>
+                <AppText variant="secondary" color="textMuted">
+                  {description}
+                </AppText>
+              </View>
+              {!hasLargeText && (
+                <Sparkline values={file.previewCloses} width={isNarrow ? 44 : 68} />
+              )}
+            </View>
+            {notes.length > 0 && (
+              <View style={styles.notes}>
+                {notes.map(({ text, isWarning }) => (
+                  <Chip key={text} label={text} color={isWarning ? 'accent' : 'textMuted'} />
+                ))}
+              </View>
+            )}
+          </Touchable>
+          <View style={styles.deleteButton}>
+            <IconButton
+              icon={Trash}
+              color="textMuted"
+              label={`Delete ${file.fileName}`}
+              onPress={requestDeletion}
+            />
           </View>
-          {!hasLargeText && <Sparkline values={file.previewCloses} width={isNarrow ? 44 : 68} />}
-        </View>
-        {notes.length > 0 && (
-          <View style={styles.notes}>
-            {notes.map(({ text, isWarning }) => (
-              <Chip key={text} label={text} color={isWarning ? 'accent' : 'textMuted'} />
-            ))}
-          </View>
-        )}
-      </Touchable>
-      <View style={styles.deleteButton}>
-        <IconButton
-          icon={Trash}
-          color="textMuted"
-          label={`Delete ${file.fileName}`}
-          onPress={requestDeletion}
-        />
-      </View>
+        </>
+      )}
     </SwipeToDelete>
   );
 }

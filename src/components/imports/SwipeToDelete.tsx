@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -10,12 +10,14 @@ import { Icon } from '../common/Icon';
 interface SwipeToDeleteProps {
   /** Called when a swipe to the left completes. The row then slides back. */
   onSwipe: () => void;
-  children: ReactNode;
+  /** The row moves with the pointer, so it must ignore the press that ends a swipe. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleOpen(): void {
     swipeableRef.current?.close();
@@ -26,6 +28,8 @@ export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactE
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={handleOpen}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
@@ -38,7 +42,7 @@ export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactE
         </View>
       )}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }
