@@ -11,6 +11,8 @@ import { ResultsStrip } from './ResultsStrip';
 
 const PANEL_HEIGHT = 256;
 const SHORT_PANEL_HEIGHT = 220;
+/** Below this width, the factual line needs a smaller margin to stay on one line. */
+const SMALL_PHONE_WIDTH = 340;
 const MAXIMUM_WINDOW_FRACTION = 0.58;
 
 interface BottomPanelProps {
@@ -20,13 +22,14 @@ interface BottomPanelProps {
 
 /** The prompt or reveal above its controls. Its height is the same in every phase. */
 export function BottomPanel({ drill, showsResults }: BottomPanelProps): ReactElement {
-  const { height, fontScale, isShort } = useLayout();
+  const { width, height, fontScale, isShort } = useLayout();
   const preferredHeight = (isShort ? SHORT_PANEL_HEIGHT : PANEL_HEIGHT) * Math.max(1, fontScale);
   return (
     <View
       style={[
         styles.panel,
         isShort && styles.shortPanel,
+        width < SMALL_PHONE_WIDTH && styles.smallPhonePanel,
         { height: Math.min(preferredHeight, height * MAXIMUM_WINDOW_FRACTION) },
       ]}
     >
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   shortPanel: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  smallPhonePanel: { paddingHorizontal: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.xs },
   hidden: { display: 'none' },
   message: { flexGrow: 1, justifyContent: 'center' },

@@ -47,7 +47,7 @@ export const CallButtons = memo(function CallButtons({
           style={[
             styles.button,
             isStacked
-              ? [styles.stackedButton, { maxHeight: isShort ? 96 : 116 }]
+              ? [styles.stackedButton, { maxHeight: isShort ? 88 : 104 }]
               : { minHeight: isShort ? 84 : 104 },
             {
               backgroundColor: applyOpacity(colors[guess], TINT_OPACITY[scheme]),

@@ -33,7 +33,7 @@ const KIND_TEXTS: Record<OverlayKind, { label: string; description: string }> = 
   },
   liquidity: {
     label: 'Liquidity and sweeps',
-    description: 'Swing highs and lows not yet taken, and the last wick that swept one.',
+    description: 'Untaken swing highs (BSL) and lows (SSL), and a wick that swept one.',
   },
   displacement: {
     label: 'Displacement',

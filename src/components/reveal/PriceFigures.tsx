@@ -1,25 +1,38 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import type { Candle } from '../../utils/candle';
 import { formatNumber } from '../../utils/numberFormat';
-import type { ColorName } from '../../utils/theme';
+import { SPACING, type ColorName } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 
 // Longer prices use the caption size, so that four fit across the card.
 const MAXIMUM_PRICE_LENGTH = 9;
 const NARROW_MAXIMUM_PRICE_LENGTH = 8;
 
+/** Returns true if `price` is too long for the regular size in any layout. */
+export function isLongPrice(price: string): boolean {
+  return price.length > MAXIMUM_PRICE_LENGTH;
+}
+
 interface PriceFigureProps {
   label: string;
   price: string;
   color?: ColorName;
   isSmall?: boolean;
+  /** Puts the label beside the price, in half of the parent's width. */
+  isInline?: boolean;
 }
 
-export function PriceFigure({ label, price, color, isSmall }: PriceFigureProps): ReactElement {
+export function PriceFigure({
+  label,
+  price,
+  color,
+  isSmall = isLongPrice(price),
+  isInline,
+}: PriceFigureProps): ReactElement {
   return (
-    <View accessible aria-label={`${label} ${price}`}>
+    <View accessible aria-label={`${label} ${price}`} style={isInline && styles.inlineFigure}>
       <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
@@ -35,14 +48,20 @@ export function PriceFigure({ label, price, color, isSmall }: PriceFigureProps):
   );
 }
 
+interface CandleFiguresProps {
+  candle: Candle;
+  priceDecimals: number;
+  /** Set if the parent is a wrapping row. Long prices in a narrow pane then form two rows of two. */
+  isInRow?: boolean;
+}
+
 /** The open, high, low and close. The parent arranges them. */
 export function CandleFigures({
   candle,
   priceDecimals,
-}: {
-  candle: Candle;
-  priceDecimals: number;
-}): ReactElement[] {
+  isInRow,
+}: CandleFiguresProps): ReactElement[] {
+  const { isNarrow, hasLargeText } = useLayout();
   const figures = Object.entries({
     Open: candle.o,
     High: candle.h,
@@ -52,7 +71,20 @@ export function CandleFigures({
     label,
     price: formatNumber(price, priceDecimals),
   }));
-  const maximumLength = useLayout().isNarrow ? NARROW_MAXIMUM_PRICE_LENGTH : MAXIMUM_PRICE_LENGTH;
+  const maximumLength = isNarrow ? NARROW_MAXIMUM_PRICE_LENGTH : MAXIMUM_PRICE_LENGTH;
   const isSmall = figures.some(({ price }) => price.length > maximumLength);
-  return figures.map((figure) => <PriceFigure key={figure.label} {...figure} isSmall={isSmall} />);
+  const isInline =
+    isInRow && isNarrow && !hasLargeText && figures.some(({ price }) => isLongPrice(price));
+  return figures.map((figure) => (
+    <PriceFigure key={figure.label} {...figure} isSmall={isSmall} isInline={isInline} />
+  ));
 }
+
+const styles = StyleSheet.create({
+  inlineFigure: {
+    minWidth: '45%',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+});

@@ -25,7 +25,7 @@ export function RevealCard({ call, candle, fact }: RevealCardProps): ReactElemen
       <RunBar call={call} />
       {candle && (
         <View style={styles.figures}>
-          <CandleFigures candle={candle} priceDecimals={call.priceDecimals} />
+          <CandleFigures candle={candle} priceDecimals={call.priceDecimals} isInRow />
         </View>
       )}
     </Card>
@@ -39,11 +39,11 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  shortCard: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  shortCard: { gap: SPACING.xs, paddingHorizontal: 10, paddingVertical: SPACING.xs },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: SPACING.xs,
+    columnGap: SPACING.xs,
   },
 });

@@ -5,6 +5,7 @@ import type { Call } from '../../utils/call';
 import { formatNumber } from '../../utils/numberFormat';
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
+import { isLongPrice } from './PriceFigures';
 
 /** Both runs to scale, on either side of a mark for the open. */
 export function RunBar({ call }: { call: Call }): ReactElement {
@@ -12,19 +13,23 @@ export function RunBar({ call }: { call: Call }): ReactElement {
   const { runUp, runDown, priceDecimals } = call;
   const range = runUp + runDown;
   const downFraction = range === 0 ? 0.5 : runDown / range;
+  const runDownText = formatNumber(runDown, priceDecimals);
+  const runUpText = formatNumber(runUp, priceDecimals);
+  const priceVariant =
+    isLongPrice(runDownText) || isLongPrice(runUpText) ? 'captionStrong' : 'secondaryStrong';
   return (
     <View style={styles.runs}>
       <View style={styles.labels}>
         <AppText variant="secondary" color="textMuted">
           Run down{' '}
-          <AppText variant="secondaryStrong" color="bear" isTabular>
-            {formatNumber(runDown, priceDecimals)}
+          <AppText variant={priceVariant} color="bear" isTabular>
+            {runDownText}
           </AppText>
         </AppText>
         <AppText variant="secondary" color="textMuted">
           Run up{' '}
-          <AppText variant="secondaryStrong" color="bull" isTabular>
-            {formatNumber(runUp, priceDecimals)}
+          <AppText variant={priceVariant} color="bull" isTabular>
+            {runUpText}
           </AppText>
         </AppText>
       </View>

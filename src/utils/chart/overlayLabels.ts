@@ -30,7 +30,8 @@ function listLabelTops({ mark, top, bottom }: PositionedMark): number[] {
   const isAbove = mark.outerSide === 'above';
   if (top === bottom) return isAbove ? [above, below] : [below, above];
   const outside = isAbove ? above : below;
-  if (bottom - top < LABEL_HEIGHT + 2) return [outside];
+  if (bottom - top < LABEL_HEIGHT + 2)
+    return [Math.round((top + bottom - LABEL_HEIGHT) / 2), outside];
   return [isAbove ? top + 1 : bottom - LABEL_HEIGHT - 1, outside];
 }
 

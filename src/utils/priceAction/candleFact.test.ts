@@ -21,8 +21,8 @@ describe.each([
     [...SWING_AT_104, [100, 105, 100, 103]],
   ],
   [
-    'Displaced upward with an unusually large body.',
-    'Displaced downward with an unusually large body.',
+    'Displaced upward with a large body.',
+    'Displaced downward with a large body.',
     [[100, 106, 100, 106]],
   ],
   [

@@ -43,8 +43,8 @@ const FACT_RULES: FactRule[] = [
   },
   {
     applies: ({ candle, previousAtr }) => isBullishDisplacement(candle, previousAtr),
-    up: 'Displaced upward with an unusually large body.',
-    down: 'Displaced downward with an unusually large body.',
+    up: 'Displaced upward with a large body.',
+    down: 'Displaced downward with a large body.',
   },
   {
     applies: matchActiveFeature('swing', ({ c }, swing) => c > swing.topPrice),
