@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { openPreview } from '../dev/browser/previewPage';
+import { openPreview, pressButton } from '../dev/browser/previewPage';
 import { test } from './fixtures';
 
 /** Presses the pointer at `x` points from the chart's left edge, near its top. */
 async function pressChart(page: Page, x: number) {
   await openPreview(page);
+  await pressButton(page, 'Dismiss introduction');
   const chartBounds = await page.getByTestId('candle-chart').boundingBox();
   const y = chartBounds.y + 30;
   await page.getByTestId('candle-chart').hover({ position: { x, y: 30 } });
