@@ -35,7 +35,7 @@ export function BottomPanel({ drill, showsResults }: BottomPanelProps): ReactEle
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {showsResults && (
-          // The strip stays mounted, because mounting its icons would be the main cost of Next.
+          // The strip stays mounted, because mounting it again would slow Next.
           <View style={drill.phase === 'reveal' && styles.hidden}>
             <ResultsStrip />
           </View>

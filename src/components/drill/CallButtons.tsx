@@ -4,7 +4,6 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useActivationGuard } from '../../hooks/useActivationGuard';
 import { useLayout } from '../../hooks/useLayout';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTheme } from '../../hooks/useTheme';
@@ -25,24 +24,26 @@ const GUESS_ICONS: Record<Direction, LucideIcon> = {
 // The largest scale at which "bearish" fits the narrowest button.
 const MAXIMUM_FONT_SCALE = 1.6;
 
+interface CallButtonsProps {
+  isStacked: boolean;
+  isDisabled: boolean;
+}
+
 export const CallButtons = memo(function CallButtons({
-  isVisible,
-}: {
-  isVisible: boolean;
-}): ReactElement {
+  isStacked,
+  isDisabled,
+}: CallButtonsProps): ReactElement {
   const runtime = useRuntime();
   const { scheme, colors } = useTheme();
-  const { kind, isShort, isNarrow } = useLayout();
-  const isGuarding = useActivationGuard(isVisible);
-  const isStacked = kind === 'folded';
+  const { isShort, isNarrow } = useLayout();
 
   return (
-    <View style={[isStacked ? styles.column : styles.row, !isVisible && styles.hidden]}>
+    <View style={isStacked ? styles.column : styles.row}>
       {DIRECTIONS.map((guess) => (
         <Touchable
           key={guess}
           aria-label={GUESS_LABELS[guess]}
-          disabled={isGuarding}
+          disabled={isDisabled}
           onPress={() => makeCall(runtime, guess)}
           style={[
             styles.button,
@@ -71,7 +72,6 @@ export const CallButtons = memo(function CallButtons({
 });
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
   row: { flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1, justifyContent: 'flex-end', gap: SPACING.sm },
   button: {

@@ -26,7 +26,7 @@ export function FoldedDrill({ drill }: { drill: Drill }): ReactElement {
         <DrillChart drill={drill} />
         <View style={[styles.controls, { width: CONTROLS_WIDTH * Math.sqrt(fontScale) }]}>
           {drill.phase === 'reveal' && <RevealColumn call={drill.call} candle={drill.candle} />}
-          <DrillControls phase={drill.phase} />
+          <DrillControls phase={drill.phase} isStacked />
         </View>
         <IntroCard />
       </View>

@@ -1,7 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { memo, type ReactElement } from 'react';
-import { useActivationGuard } from '../../hooks/useActivationGuard';
 import { useLayout } from '../../hooks/useLayout';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -11,38 +10,35 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-const ACTIONS_BY_PHASE = {
-  reveal: { label: 'Next candle', icon: ArrowRight, advance: showNextCandle },
-  ended: { label: 'Restart', icon: RotateCcw, advance: restartSet },
+const ACTIONS = {
+  next: { label: 'Next candle', icon: ArrowRight, advance: showNextCandle },
+  restart: { label: 'Restart', icon: RotateCcw, advance: restartSet },
 };
 
-/** Leaves `phase`. */
+interface NextButtonProps {
+  action: keyof typeof ACTIONS;
+  isStacked: boolean;
+  isDisabled: boolean;
+}
+
 export const NextButton = memo(function NextButton({
-  phase,
-  isVisible,
-}: {
-  phase: 'reveal' | 'ended';
-  isVisible: boolean;
-}): ReactElement {
+  action,
+  isStacked,
+  isDisabled,
+}: NextButtonProps): ReactElement {
   const styles = useStyles();
   const runtime = useRuntime();
-  const { kind, isShort } = useLayout();
-  const isGuarding = useActivationGuard(isVisible);
-  const { label, icon, advance } = ACTIONS_BY_PHASE[phase];
+  const { isShort } = useLayout();
+  const { label, icon, advance } = ACTIONS[action];
   return (
     <Touchable
       aria-label={label}
-      disabled={isGuarding}
+      disabled={isDisabled}
       onPress={() => void advance(runtime)}
-      style={[
-        styles.button,
-        isShort && styles.shortButton,
-        kind === 'folded' && styles.stackedButton,
-        !isVisible && styles.hidden,
-      ]}
+      style={[styles.button, isShort && styles.shortButton, isStacked && styles.stackedButton]}
     >
       <AppText
-        variant={kind === 'folded' ? 'secondaryStrong' : 'label'}
+        variant={isStacked ? 'secondaryStrong' : 'label'}
         color="onAccent"
         maxFontSizeMultiplier={1.6}
         style={styles.label}
@@ -65,7 +61,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.button,
     backgroundColor: colors.accentFill,
   },
-  hidden: { display: 'none' },
   shortButton: { minHeight: MINIMUM_TOUCH_SIZE },
   stackedButton: { minHeight: 76, flexDirection: 'column-reverse', gap: SPACING.xs },
   label: { textAlign: 'center' },

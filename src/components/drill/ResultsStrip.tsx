@@ -1,29 +1,28 @@
-import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
-import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLatestCalls } from '../../hooks/useLatestCalls';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppState } from '../../hooks/useRuntime';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { countCurrentStreak } from '../../utils/callChunks';
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { ResultMark } from '../reveal/ResultMark';
 
 const RESULT_COUNT = 10;
 const NARROW_RESULT_COUNT = 8;
 
 const ResultSlot = memo(function ResultSlot({ isCorrect }: { isCorrect: boolean }): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <View style={[styles.slot, styles.filledSlot]}>
-      <Icon
-        glyph={isCorrect ? Check : X}
-        color={isCorrect ? 'bull' : 'textMuted'}
-        size={12}
-        strokeWidth={3}
+      <ResultMark
+        isCorrect={isCorrect}
+        color={isCorrect ? colors.bull : colors.textMuted}
+        size={9}
       />
     </View>
   );

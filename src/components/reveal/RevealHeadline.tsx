@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -10,23 +8,24 @@ import { describeResult, describeReveal, formatRunRatio, GUESS_LABELS } from '..
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
-import { Icon } from '../common/Icon';
-import { CandleFact } from './CandleFact';
+import { ResultMark } from './ResultMark';
 
 /** States whether `call` was right, above `fact`, and announces both to the screen reader. */
 export function RevealHeadline({ call, fact }: { call: Call; fact?: string }): ReactElement {
   const { colors } = useTheme();
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   useAnnouncement(fact ? `${describeReveal(call)} ${fact}` : describeReveal(call));
   const ratio = formatRunRatio(call);
   // A ratio in words, such as "No run down", leaves too little width for the result beside it.
   const hasRatioChip = !isNarrow && call.runUp > 0 && call.runDown > 0;
+  // The caption size keeps the fact on one line in a narrow pane.
+  const factVariant = isNarrow && !hasLargeText ? 'caption' : 'secondary';
 
   return (
     <View style={styles.lines}>
       <View style={styles.headline}>
         <View style={[styles.badge, { backgroundColor: call.correct ? colors.bull : colors.bear }]}>
-          <Icon glyph={call.correct ? Check : X} color="surface" size={18} strokeWidth={2.75} />
+          <ResultMark isCorrect={call.correct} color={colors.surface} size={13} />
         </View>
         <View style={styles.text}>
           <AppText role="heading" variant="label">
@@ -44,7 +43,11 @@ export function RevealHeadline({ call, fact }: { call: Call; fact?: string }): R
         </View>
         {hasRatioChip && <Chip label={ratio} color={call.actual} />}
       </View>
-      {fact && <CandleFact fact={fact} />}
+      {fact && (
+        <AppText variant={factVariant} color="overlay" style={styles.fact}>
+          {fact}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -60,4 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   text: { flex: 1 },
+  fact: { letterSpacing: -0.2 },
 });
