@@ -1,7 +1,7 @@
 import { yieldToEventLoop } from './eventLoop';
 
 // A yield costs about a frame in React Native, so shorter slices would lengthen the work itself.
-const SLICE_DURATION_MS = 40;
+const SLICE_DURATION_MS = 30;
 
 export interface TimeSlicer {
   isSliceOver(): boolean;

@@ -2,6 +2,8 @@ import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { RejectionError } from './rejection';
 
 const CHUNK_BYTE_COUNT = 16 * 1024;
+/** Workbooks, archives and images have a NUL this early. A later one can be padding in a cell. */
+const SIGNATURE_LENGTH = 32;
 const MAXIMUM_LINE_LENGTH = 64 * 1024;
 
 export interface LineBatch {
@@ -20,7 +22,8 @@ export function* decodeLines(bytes: Uint8Array): Generator<LineBatch, void, void
     const endOffset = Math.min(offset + CHUNK_BYTE_COUNT, bytes.length);
     const isLastChunk = endOffset === bytes.length;
     const chunk = decoder.decode(bytes.subarray(offset, endOffset), { stream: !isLastChunk });
-    if (offset === 0 && chunk.includes('\0')) throw new RejectionError({ cause: 'binary-file' });
+    if (offset === 0 && chunk.slice(0, SIGNATURE_LENGTH).includes('\0'))
+      throw new RejectionError({ cause: 'binary-file' });
 
     // A CRLF that spans two chunks becomes a blank line, which is ignored.
     const text = partialLine + chunk.replaceAll('\r\n', '\n').replaceAll('\r', '\n');

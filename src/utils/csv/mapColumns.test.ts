@@ -29,6 +29,7 @@ test.each([
   ['Date,Open (USD),High (USD),Low (USD),Close (USD)', PRICES],
   [',Open,High,Low,Close', PRICES],
   ['time,open,high,low,close,20,50,100,200,0.5,0.618', `${PRICES},1,2,3,4,5,6`],
+  ['Date,Open,High,Low,Close,Symbol', `${PRICES},AAA\0`],
   ['日付,終値,始値,高値,安値', '101,100,106,97'],
   ['Date,Open,High,Low,Close,Note', `${PRICES},"two\nlines"`],
 ])('maps the columns of %s', (header, values) => {

@@ -20,6 +20,8 @@ function createPricePattern(decimalSeparator: string, groupSeparator: string): R
 const PRICE_PATTERNS = { '.': createPricePattern('.', ','), ',': createPricePattern(',', '.') };
 /** Bounds the time that a pattern spends on a cell of other text. */
 const MAXIMUM_PRICE_LENGTH = 64;
+const COMMON_POINT_PRICE = /^[1-9]\d?\d?,\d\d\d(?:\.|$)/;
+const COMMON_COMMA_PRICE = /^(?:[1-9]\d?\d?\.\d\d\d|\d+)(?:,\d+)?$/;
 const NON_DIGITS = /\D/g;
 const DIGIT = /\d/;
 
@@ -27,10 +29,17 @@ export function hasDigit(text: string): boolean {
   return DIGIT.test(text);
 }
 
+/** Reads the usual spellings at about half the cost of PRICE_PATTERNS. Returns 0 or NaN for others. */
+function parseCommonPrice(text: string, decimalSeparator: DecimalSeparator): number {
+  if (decimalSeparator === ',')
+    return COMMON_COMMA_PRICE.test(text) ? Number(text.replace('.', '').replace(',', '.')) : 0;
+  return Number(text.includes(',') && COMMON_POINT_PRICE.test(text) ? text.replace(',', '') : text);
+}
+
 /** Returns NaN unless `text` is a number written with `decimalSeparator`. */
 export function parsePrice(text: string, decimalSeparator: DecimalSeparator): number {
-  const plainValue = decimalSeparator === '.' ? Number(text) : NaN;
-  if (plainValue > 0) return plainValue;
+  const commonPrice = parseCommonPrice(text, decimalSeparator);
+  if (commonPrice > 0) return commonPrice;
 
   const match = text.length <= MAXIMUM_PRICE_LENGTH && PRICE_PATTERNS[decimalSeparator].exec(text);
   if (!match) return NaN;

@@ -15,7 +15,7 @@ export const parseSerialDate: TimeParser = (text) => {
 
 const UNIX_TIME = /^-?\d{1,19}([.,]\d+)?$/;
 /** A spreadsheet's number format adds thousands separators. */
-const GROUPED_UNIX_TIME = /^\d{1,3}([.,\s]\d{3}){2,5}$/;
+const GROUPED_UNIX_TIME = /^\d{1,3}([.,\s]\d{3}){2,5}(?=([.,]0)?$)/;
 /** Smaller integers are row numbers or times of day. */
 const MINIMUM_TYPICAL_VALUE = 1e6;
 /** The year 2286. A larger value is in milliseconds, microseconds or nanoseconds. */
@@ -25,7 +25,7 @@ const MINIMUM_MIXED_UNIT_SECONDS = 1e8;
 
 function parseUnixValue(text: string): number {
   if (UNIX_TIME.test(text)) return parseInt(text, 10);
-  return GROUPED_UNIX_TIME.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
+  return Number(GROUPED_UNIX_TIME.exec(text)?.[0].replace(/\D/g, ''));
 }
 
 function inferUnitsPerSecond(value: number): number {

@@ -41,8 +41,8 @@ describe('formats', () => {
     expect(getCandleTimes(parseTimeTexts(times.map(String)))).toEqual(times);
   });
 
-  test('Unix times may have thousands separators', () => {
-    const texts = WEEKDAY_TIMES.map((timeMs) => (timeMs / 1000).toLocaleString('en-US'));
+  test.each(['', '.0'])('Unix times may have thousands separators and end in "%s"', (suffix) => {
+    const texts = WEEKDAY_TIMES.map((timeMs) => (timeMs / 1000).toLocaleString('en-US') + suffix);
     expect(getCandleTimes(parseTimeTexts(texts))).toEqual(WEEKDAY_TIMES);
   });
 
