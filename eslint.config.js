@@ -18,7 +18,7 @@ const DEVICE_PACKAGES = {
   message: 'Only src/services/device may import a device package.',
 };
 const BARREL_MODULES = {
-  regex: '^(lucide-react-native|date-fns|@expo-google-fonts/inter)$',
+  regex: '^(lucide-react-native|date-fns|@date-fns/utc|@expo-google-fonts/inter)$',
   allowTypeImports: true,
   message: 'Import the subpath: Metro bundles every export of a barrel module.',
 };
@@ -26,9 +26,14 @@ const FRAMEWORK_PACKAGES = {
   regex: '^(react|expo|@react-|@expo)',
   message: 'src/utils is pure and imports no React, React Native or Expo package.',
 };
+const TYPED_ARRAY_STATISTICS = {
+  name: 'd3-array',
+  importNames: ['median', 'quantile'],
+  message: 'These pass an iterator to Float64Array.from, which Hermes can read as empty.',
+};
 
 function restrictImports(...patterns) {
-  return { 'no-restricted-imports': ['error', { patterns }] };
+  return { 'no-restricted-imports': ['error', { patterns, paths: [TYPED_ARRAY_STATISTICS] }] };
 }
 
 const MISSING_ON_HERMES = { property: 'toSorted', message: 'Hermes lacks toSorted.' };

@@ -1,10 +1,10 @@
-import { utc } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import type { Timeframe } from './candle';
 
 /** Formats an ISO time with a date-fns `pattern` in UTC, whatever the device's time zone. */
 export function formatUtc(isoTime: string, pattern: string): string {
-  return format(isoTime, pattern, { in: utc });
+  return format(new UTCDateMini(isoTime), pattern);
 }
 
 const MINUTE_MS = 60_000;

@@ -1,4 +1,4 @@
-import { utc } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { getISOWeekYear } from 'date-fns/getISOWeekYear';
 import eurusdCandles from '../../assets/history/eurusd-weekly.json';
 import wtiCandles from '../../assets/history/wti-weekly.json';
@@ -47,5 +47,5 @@ export function getYearRange({ candles }: RealHistory): { firstYear: number; las
 }
 
 function getWeekYear(candle: Candle): number {
-  return getISOWeekYear(candle.t, { in: utc });
+  return getISOWeekYear(new UTCDateMini(candle.t));
 }
