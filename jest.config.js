@@ -28,6 +28,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/{components,hooks,services}/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     resolver: 'react-native-worklets/jest/resolver',
     // Jest merges this with the preset's transforms, which omit .mjs files.
     transform: { '\\.mjs$': 'babel-jest' },

@@ -14,12 +14,12 @@ import { splitIntoChunks } from '../src/utils/arrays';
 import type { Call } from '../src/utils/call';
 import { formatCandleTime, type Candle } from '../src/utils/candle';
 import type { CandleSet } from '../src/utils/candleSet';
+import { DAY_MS } from '../src/utils/durations';
 import { DEFAULT_ENTITLEMENT, type Entitlement } from '../src/utils/entitlement';
 import type { ImportedFile } from '../src/utils/importedFile';
 import { DEFAULT_SETTINGS, type Settings } from '../src/utils/settings';
 
 const DEMO_TIME = '2026-01-05T12:00:00.000Z';
-const DAY_MS = 86_400_000;
 
 export interface DemoSet {
   set: CandleSet;

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
-import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 import type { Drill } from './useDrill';
+
+/** Android's double-tap timeout, which also covers the reveal animation. */
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
  * Returns true just after `phase` begins. Its controls stay disabled for that time, so that the

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { CallChunk } from '../utils/callChunks';
 import { getSetKey, type CandleSet, type CandleWindow } from '../utils/candleSet';
+import type { Rejection } from '../utils/csv/rejection';
 import { DEFAULT_ENTITLEMENT, type Entitlement } from '../utils/entitlement';
 import type { ImportedFile } from '../utils/importedFile';
 import { DEFAULT_SETTINGS, type Settings } from '../utils/settings';
@@ -26,10 +27,18 @@ export type SheetName = 'markets' | 'overlays' | 'paywall' | 'confirmation';
 /** The running store request, or the outcome of the last purchase that did not unlock. */
 export type PurchaseStatus = 'idle' | 'buying' | 'restoring' | 'pending' | 'cancelled' | 'failed';
 
+/** It outlives the Import screen, because an import continues after the user leaves. */
+export type ImportStatus =
+  | { phase: 'idle' | 'picking' }
+  | { phase: 'importing'; fileName: string; progress: number }
+  | { phase: 'imported'; fileId: string }
+  | { phase: 'rejected'; fileName: string; rejection: Rejection };
+
 export interface AppState {
   settings: Settings;
   entitlement: Entitlement;
   purchaseStatus: PurchaseStatus;
+  importStatus: ImportStatus;
   /** Oldest import first. */
   files: ImportedFile[];
   /** Keyed by getSetKey. */
@@ -51,6 +60,7 @@ export const INITIAL_APP_STATE: AppState = {
   settings: DEFAULT_SETTINGS,
   entitlement: DEFAULT_ENTITLEMENT,
   purchaseStatus: 'idle',
+  importStatus: { phase: 'idle' },
   files: [],
   sets: {},
   candleWindow: null,

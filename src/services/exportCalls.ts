@@ -3,8 +3,8 @@ import { listCalls } from '../utils/callFilter';
 import { CSV_HEADER, formatCsvRows } from '../utils/callsCsv';
 import type { AppRuntime } from './appState';
 import { verifyCallLogIsComplete } from './completeCallLog';
-import { yieldToEventLoop } from './eventLoop';
 import { showToast } from './notices';
+import { createTimeSlicer } from './timeSlicer';
 
 // With a constant name, each export replaces the previous one in the cache directory.
 const EXPORT_FILE_NAME = 'wickcall-calls.csv';
@@ -16,9 +16,11 @@ export async function exportCalls(runtime: AppRuntime): Promise<void> {
   if (!verifyCallLogIsComplete(runtime)) return;
   const calls = listCalls(runtime.store.getState().callChunks, null);
 
+  const slicer = createTimeSlicer();
+  await slicer.startNextSlice();
   const csvParts = [CSV_HEADER];
   for (const batch of splitIntoChunks(calls, CALLS_PER_BATCH)) {
-    await yieldToEventLoop();
+    if (slicer.isSliceOver()) await slicer.startNextSlice();
     csvParts.push(formatCsvRows(batch));
   }
 

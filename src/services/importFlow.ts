@@ -1,14 +1,6 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Rejection } from '../utils/csv/rejection';
-import type { AppRuntime } from './appState';
+import type { AppRuntime, AppState, ImportStatus } from './appState';
 import { importPickedFile } from './importFile';
 import { showToast } from './notices';
-
-export type ImportStatus =
-  | { phase: 'idle' | 'picking' }
-  | { phase: 'importing'; fileName: string; progress: number }
-  | { phase: 'imported'; fileId: string }
-  | { phase: 'rejected'; fileName: string; rejection: Rejection };
 
 const IDLE_STATUS: ImportStatus = { phase: 'idle' };
 
@@ -17,26 +9,16 @@ const FAILURE_MESSAGES = {
   writeFailed: 'Couldn’t save that file, so nothing was imported. Free up space and try again.',
 };
 
-const statusStores = new WeakMap<AppRuntime, StoreApi<ImportStatus>>();
-
-/** The status outlives the Import screen, because an import continues after the user leaves. */
-export function getImportStatusStore(runtime: AppRuntime): StoreApi<ImportStatus> {
-  const statusStore = statusStores.get(runtime) ?? createStore<ImportStatus>(() => IDLE_STATUS);
-  statusStores.set(runtime, statusStore);
-  return statusStore;
+function setImportStatus({ store }: AppRuntime, importStatus: ImportStatus): void {
+  store.setState({ importStatus });
 }
 
-function setImportStatus(runtime: AppRuntime, status: ImportStatus): void {
-  getImportStatusStore(runtime).setState(status, true);
-}
-
-export function isImportRunning({ phase }: ImportStatus): boolean {
+export function selectIsImportRunning({ importStatus: { phase } }: AppState): boolean {
   return phase === 'picking' || phase === 'importing';
 }
 
 export function dismissImportResult(runtime: AppRuntime): void {
-  if (!isImportRunning(getImportStatusStore(runtime).getState()))
-    setImportStatus(runtime, IDLE_STATUS);
+  if (!selectIsImportRunning(runtime.store.getState())) setImportStatus(runtime, IDLE_STATUS);
 }
 
 async function runImport(runtime: AppRuntime): Promise<ImportStatus> {
@@ -59,7 +41,7 @@ async function runImport(runtime: AppRuntime): Promise<ImportStatus> {
 /** Opens the system picker and imports the chosen file. Does nothing during another import. */
 export async function pickAndImportFile(runtime: AppRuntime): Promise<void> {
   // The system picker rejects a second request while it is open.
-  if (isImportRunning(getImportStatusStore(runtime).getState())) return;
+  if (selectIsImportRunning(runtime.store.getState())) return;
   setImportStatus(runtime, { phase: 'picking' });
   try {
     setImportStatus(runtime, await runImport(runtime));

@@ -1,5 +1,3 @@
-import { yieldToEventLoop } from './eventLoop';
-
 // A yield costs about a frame in React Native, so shorter slices would lengthen the work itself.
 const SLICE_DURATION_MS = 30;
 
@@ -15,7 +13,7 @@ export function createTimeSlicer(): TimeSlicer {
   return {
     isSliceOver: () => performance.now() >= deadlineMs,
     async startNextSlice() {
-      await yieldToEventLoop();
+      await new Promise((resolve) => setTimeout(resolve, 0));
       deadlineMs = performance.now() + SLICE_DURATION_MS;
     },
   };

@@ -1,13 +1,12 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import type { Timeframe } from './candle';
+import { MINUTE_MS } from './durations';
 
 /** Formats an ISO time with a date-fns `pattern` in UTC, whatever the device's time zone. */
 export function formatUtc(isoTime: string, pattern: string): string {
   return format(new UTCDateMini(isoTime), pattern);
 }
-
-const MINUTE_MS = 60_000;
 
 /** Formats the time from `isoTime` to `nowMs`, such as "5 min ago". */
 export function formatElapsedTime(isoTime: string, nowMs: number): string {

@@ -1,21 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { ResultMark } from './ResultMark';
 
-// These icons are bordered views. As SVGs, they took most of the time to render the call log.
-
-const STROKE_WIDTH = 2;
+// These icons are bordered views, because SVGs would dominate the render time of the call log.
 
 export function ResultIcon({ isCorrect }: { isCorrect: boolean }): ReactElement {
   const styles = useStyles();
-  return isCorrect ? (
-    <View style={[styles.circle, styles.correctCircle]}>
-      <View style={styles.check} />
-    </View>
-  ) : (
-    <View style={[styles.circle, styles.wrongCircle]}>
-      <View style={[styles.crossStroke, styles.descendingStroke]} />
-      <View style={[styles.crossStroke, styles.ascendingStroke]} />
+  const { colors } = useTheme();
+  const color = isCorrect ? colors.bull : colors.bear;
+  return (
+    <View style={[styles.circle, { borderColor: color }]}>
+      <ResultMark isCorrect={isCorrect} color={color} size={10} />
     </View>
   );
 }
@@ -26,32 +22,13 @@ export function ChevronIcon(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   circle: {
-    width: 21,
-    height: 21,
+    width: 22,
+    height: 22,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 10.5,
-    borderWidth: STROKE_WIDTH,
+    borderRadius: 11,
+    borderWidth: 2,
   },
-  correctCircle: { borderColor: colors.bull },
-  wrongCircle: { borderColor: colors.bear },
-  check: {
-    width: 9,
-    height: 5,
-    borderLeftWidth: STROKE_WIDTH,
-    borderBottomWidth: STROKE_WIDTH,
-    borderColor: colors.bull,
-    transform: [{ translateY: -1 }, { rotate: '-45deg' }],
-  },
-  crossStroke: {
-    position: 'absolute',
-    width: 10,
-    height: STROKE_WIDTH,
-    borderRadius: 1,
-    backgroundColor: colors.bear,
-  },
-  descendingStroke: { transform: [{ rotate: '45deg' }] },
-  ascendingStroke: { transform: [{ rotate: '-45deg' }] },
   chevron: {
     width: 7,
     height: 7,

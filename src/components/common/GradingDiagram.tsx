@@ -61,7 +61,7 @@ export function GradingDiagram(): ReactElement {
                 strokeLinecap="round"
               />
             </Svg>
-            <AppText variant="secondaryStrong" color={direction}>
+            <AppText variant="secondaryStrong" color={direction} maxFontSizeMultiplier={1.5}>
               {title}
             </AppText>
             <AppText variant="caption" color="textMuted" style={styles.caption}>

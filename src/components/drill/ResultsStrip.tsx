@@ -9,7 +9,7 @@ import { countCurrentStreak } from '../../utils/callChunks';
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { ResultMark } from '../reveal/ResultMark';
+import { ResultMark } from '../common/ResultMark';
 
 const RESULT_COUNT = 10;
 const NARROW_RESULT_COUNT = 8;

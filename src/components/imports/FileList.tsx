@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useImportStatus } from '../../hooks/useImports';
 import { useAppState } from '../../hooks/useRuntime';
 import type { ImportedFile } from '../../utils/importedFile';
 import { SPACING } from '../../utils/theme';
@@ -24,7 +23,7 @@ interface FileListProps {
 /** Lists the files, newest first, below the progress or result of the last import. */
 export function FileList({ heading, emptyContent }: FileListProps): ReactElement {
   const files = useAppState((state) => state.files);
-  const phase = useImportStatus((status) => status.phase);
+  const phase = useAppState((state) => state.importStatus.phase);
   const listRef = useRef<FlashListRef<ImportedFile>>(null);
 
   useEffect(() => {

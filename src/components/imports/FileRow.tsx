@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFileActions } from '../../hooks/useImports';
+import { useFileActions } from '../../hooks/useFileActions';
 import { useLayout } from '../../hooks/useLayout';
 import { describeFile, listFileNotes } from '../../utils/csv/fileText';
 import type { ImportedFile } from '../../utils/importedFile';

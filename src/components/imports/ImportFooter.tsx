@@ -1,9 +1,8 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useImportStatus } from '../../hooks/useImports';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
-import { isImportRunning, pickAndImportFile } from '../../services/importFlow';
+import { selectIsImportRunning, pickAndImportFile } from '../../services/importFlow';
 import { FILE_LIMIT_TEXT } from '../../utils/csv/rejectionText';
 import { MAXIMUM_FILE_COUNT } from '../../utils/importedFile';
 import { SPACING } from '../../utils/theme';
@@ -13,7 +12,7 @@ import { Button } from '../common/Button';
 export function ImportFooter(): ReactElement {
   const runtime = useRuntime();
   const isAtLimit = useAppState((state) => state.files.length >= MAXIMUM_FILE_COUNT);
-  const isRunning = useImportStatus(isImportRunning);
+  const isRunning = useAppState(selectIsImportRunning);
   return (
     <View style={styles.footer}>
       {isAtLimit && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFileActions, useImportStatus } from '../../hooks/useImports';
+import { useFileActions } from '../../hooks/useFileActions';
 import { useAppState } from '../../hooks/useRuntime';
 import { TIMEFRAME_LABELS } from '../../utils/candle';
 import { describeRejection } from '../../utils/csv/rejectionText';
@@ -25,7 +25,7 @@ function SuccessCard({ file }: { file: ImportedFile }): ReactElement {
 
 /** Shows the progress of the running import, or the result of the last one. */
 export function ImportNotice(): ReactElement | null {
-  const status = useImportStatus((currentStatus) => currentStatus);
+  const status = useAppState((state) => state.importStatus);
   const files = useAppState((state) => state.files);
   switch (status.phase) {
     case 'importing':

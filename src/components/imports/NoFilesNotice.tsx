@@ -1,11 +1,13 @@
 import FileChartLine from 'lucide-react-native/icons/file-chart-line';
 import type { ReactElement } from 'react';
-import { useImportStatus } from '../../hooks/useImports';
+import { useAppState } from '../../hooks/useRuntime';
 import { EmptyState } from '../common/EmptyState';
 
 /** Gives way to the progress or rejection of an import. */
 export function NoFilesNotice(): ReactElement | null {
-  const isReplaced = useImportStatus(({ phase }) => phase === 'importing' || phase === 'rejected');
+  const isReplaced = useAppState(
+    ({ importStatus: { phase } }) => phase === 'importing' || phase === 'rejected',
+  );
   if (isReplaced) return null;
   return (
     <EmptyState

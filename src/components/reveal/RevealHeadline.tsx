@@ -8,7 +8,7 @@ import { describeResult, describeReveal, formatRunRatio, GUESS_LABELS } from '..
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
-import { ResultMark } from './ResultMark';
+import { ResultMark } from '../common/ResultMark';
 
 /** States whether `call` was right, above `fact`, and announces both to the screen reader. */
 export function RevealHeadline({ call, fact }: { call: Call; fact?: string }): ReactElement {

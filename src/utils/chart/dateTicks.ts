@@ -1,6 +1,7 @@
 import { getElement } from '../arrays';
 import type { Candle, Timeframe } from '../candle';
 import { formatUtc } from '../dateFormat';
+import { DAY_MS } from '../durations';
 import { convertIndexToX, type ChartFrame } from './chartFrame';
 
 export interface DateTick {
@@ -10,7 +11,6 @@ export interface DateTick {
 
 export const DATE_LABEL_WIDTH = 60;
 
-const DAY_MS = 86_400_000;
 const PERIOD_STEPS = [1, 2, 3, 4, 6, 12, 24];
 const MAXIMUM_PERIOD_STEP = 48;
 

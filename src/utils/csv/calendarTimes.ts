@@ -1,5 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '../durations';
 import type { DateOrder, TimeParser } from './barTime';
-import { HOUR_MS, MINUTE_MS } from './durations';
 
 /** The prefixes of each month's name in English and the main European languages. */
 const MONTH_PATTERNS = [

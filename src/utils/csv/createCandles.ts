@@ -1,5 +1,5 @@
 import { formatCandleTime, type Candle, type Timeframe } from '../candle';
-import { DAY_MS, HOUR_MS } from './durations';
+import { DAY_MS, HOUR_MS } from '../durations';
 import type { Bar } from './parseBars';
 import { visitInBatches, type Task } from './task';
 

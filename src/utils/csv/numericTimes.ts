@@ -1,6 +1,6 @@
 import { max } from 'd3-array';
+import { DAY_MS, MINUTE_MS } from '../durations';
 import type { TimeParser } from './barTime';
-import { DAY_MS, MINUTE_MS } from './durations';
 import { holdsForMajority } from './sampling';
 
 const SERIAL_DATE = /^[1-7]\d{4}([.,]\d+)?$/;

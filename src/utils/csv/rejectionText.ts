@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import {
   MAXIMUM_CANDLE_COUNT,
   MAXIMUM_FILE_COUNT,
@@ -5,7 +6,6 @@ import {
   MINIMUM_CANDLE_COUNT,
 } from '../importedFile';
 import { formatCount, formatNumber } from '../numberFormat';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import type { Rejection } from './rejection';
 
 export interface RejectionText {

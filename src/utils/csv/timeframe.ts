@@ -1,7 +1,7 @@
 import { quickselect } from 'd3-array';
 import { getElement } from '../arrays';
 import { TIMEFRAMES, type Timeframe } from '../candle';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import type { Bar } from './parseBars';
 import { RejectionError } from './rejection';
 import { visitInBatches, type Task } from './task';

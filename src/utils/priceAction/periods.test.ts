@@ -1,7 +1,7 @@
 import { formatCandleTime } from '../candle';
+import { HOUR_MS } from '../durations';
 import { detectPriceActionFeatures } from './detectPriceActionFeatures';
 
-const HOUR_MS = 3_600_000;
 const MONDAY_MS = Date.UTC(2024, 0, 1);
 const WEEKDAYS = [0, 1, 2, 3, 4, 7, 8, 9, 10, 11];
 

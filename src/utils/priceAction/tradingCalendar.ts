@@ -1,4 +1,5 @@
 import type { CandleOpen, Timeframe } from '../candle';
+import { DAY_MS, HOUR_MS } from '../durations';
 
 /** Where one candle falls in its market's calendar, as far as it and earlier candles show. */
 export interface CalendarPosition {
@@ -11,8 +12,6 @@ export interface CalendarPosition {
   closesWeek: boolean;
 }
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const INTRADAY_CANDLE_MS = 4 * HOUR_MS;
 const FIRST_MONDAY_MS = -3 * DAY_MS;
 const MINIMUM_WEEKLY_SPACING_MS = 5 * DAY_MS;

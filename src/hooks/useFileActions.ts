@@ -1,17 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'zustand';
 import { deleteFile } from '../services/deleteFile';
 import { openSource } from '../services/drill';
-import { getImportStatusStore, type ImportStatus } from '../services/importFlow';
 import { requestConfirmation } from '../services/notices';
 import type { ImportedFile } from '../utils/importedFile';
 import { useRuntime } from './useRuntime';
-
-export function useImportStatus<Selection>(
-  selector: (status: ImportStatus) => Selection,
-): Selection {
-  return useStore(getImportStatusStore(useRuntime()), selector);
-}
 
 export function useFileActions(file: ImportedFile): {
   openDrill: () => void;
