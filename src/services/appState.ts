@@ -1,10 +1,13 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { CallChunk } from '../utils/callChunks';
+import type { Timeframe } from '../utils/candle';
 import { getSetKey, type CandleSet, type CandleWindow } from '../utils/candleSet';
 import type { Rejection } from '../utils/csv/rejection';
 import { DEFAULT_ENTITLEMENT, type Entitlement } from '../utils/entitlement';
 import type { ImportedFile } from '../utils/importedFile';
 import { DEFAULT_SETTINGS, type Settings } from '../utils/settings';
+import type { SimulatedSeries } from '../utils/simulation/generateCandles';
+import type { MarketKey } from '../utils/simulation/marketKeys';
 import { resolveSource, type Source } from '../utils/sources';
 import type { Services } from './services';
 import type { CandleStore } from './storage/candleStore';
@@ -34,6 +37,12 @@ export type ImportStatus =
   | { phase: 'imported'; fileId: string }
   | { phase: 'rejected'; fileName: string; rejection: Rejection };
 
+export interface SeededSeries extends SimulatedSeries {
+  marketKey: MarketKey;
+  timeframe: Timeframe;
+  seed: string;
+}
+
 export interface AppState {
   settings: Settings;
   entitlement: Entitlement;
@@ -47,6 +56,8 @@ export interface AppState {
   candleWindow: CandleWindow | null;
   /** The set whose candles are being read. It becomes the current set unless it is superseded. */
   pendingSet: CandleSet | null;
+  /** The candles of the next simulated set. They are not stored until that set is created. */
+  prefetchedSeries: SeededSeries | null;
   /** Holds only the latest chunks until `isCallLogLoaded` is true. */
   callChunks: CallChunk[];
   isCallLogLoaded: boolean;
@@ -65,6 +76,7 @@ export const INITIAL_APP_STATE: AppState = {
   sets: {},
   candleWindow: null,
   pendingSet: null,
+  prefetchedSeries: null,
   callChunks: [],
   isCallLogLoaded: false,
   openSheet: null,

@@ -1,10 +1,10 @@
 import type { Timeframe } from '../utils/candle';
 import { getInitialCursor, type CandleSet } from '../utils/candleSet';
 import { findRealHistory } from '../utils/realHistory';
-import { generateCandles } from '../utils/simulation/generateCandles';
 import { isMarketKey } from '../utils/simulation/marketKeys';
-import type { AppRuntime } from './appState';
-import { generateId, generateSeed } from './random';
+import type { AppRuntime, SeededSeries } from './appState';
+import { generateId } from './random';
+import { takeSeries } from './simulatedSeries';
 
 type SeriesDescription = Pick<CandleSet, 'seed' | 'candleCount' | 'priceDecimals'>;
 
@@ -21,22 +21,22 @@ function describeFiniteSeries({ store }: AppRuntime, sourceId: string): SeriesDe
   throw new Error(`sourceId ${sourceId} is neither real history nor an imported file`);
 }
 
+/** The candles are stored, because a seed can give other candles on another engine or version. */
+function storeSimulatedSeries(
+  runtime: AppRuntime,
+  setId: string,
+  { seed, candles, priceDecimals }: SeededSeries,
+): SeriesDescription {
+  runtime.candles.writeSetCandles(setId, candles);
+  return { seed, candleCount: candles.length, priceDecimals };
+}
+
 /** Creates a set at its initial cursor. For a simulated source it also stores new candles. */
 export function createSet(runtime: AppRuntime, sourceId: string, timeframe: Timeframe): CandleSet {
-  const { secureRandom } = runtime.services;
-  const id = generateId(secureRandom);
-
-  let series: SeriesDescription;
-  if (isMarketKey(sourceId)) {
-    // The candles are stored, because Math functions differ between engines and versions.
-    const seed = generateSeed(secureRandom);
-    const { candles, priceDecimals } = generateCandles(sourceId, timeframe, seed);
-    runtime.candles.writeSetCandles(id, candles);
-    series = { seed, candleCount: candles.length, priceDecimals };
-  } else {
-    series = describeFiniteSeries(runtime, sourceId);
-  }
-
+  const id = generateId(runtime.services.secureRandom);
+  const series = isMarketKey(sourceId)
+    ? storeSimulatedSeries(runtime, id, takeSeries(runtime, sourceId, timeframe))
+    : describeFiniteSeries(runtime, sourceId);
   return {
     id,
     sourceId,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDrill } from '../../hooks/useDrill';
 import { useLayout } from '../../hooks/useLayout';
+import { useSeriesPrefetch } from '../../hooks/useSeriesPrefetch';
 import { SPACING } from '../../utils/theme';
 import { Screen } from '../common/Screen';
 import { SplitPanes } from '../common/SplitPanes';
@@ -16,6 +17,7 @@ import { UnreadableNotice } from './UnreadableNotice';
 function DrillContent(): ReactElement {
   const drill = useDrill();
   const { kind } = useLayout();
+  useSeriesPrefetch();
 
   if (drill.phase === 'unreadable') {
     return (
