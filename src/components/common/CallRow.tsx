@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, paddingLeft: SPACING.xs },
   details: { flexDirection: 'row', gap: SPACING.xs },
-  sourceName: { flexShrink: 100 },
-  time: { flexShrink: 1 },
+  sourceName: { flexShrink: 1 },
+  time: { maxWidth: '55%', flexShrink: 0 },
   ratio: { marginLeft: 'auto' },
 });

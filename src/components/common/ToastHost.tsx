@@ -65,6 +65,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
   },
   toast: {
+    width: '100%',
     maxWidth: 480,
     minHeight: MINIMUM_TOUCH_SIZE,
     flexDirection: 'row',

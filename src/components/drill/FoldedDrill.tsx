@@ -13,7 +13,7 @@ import { EndNotice } from './EndNotice';
 import { IntroCard } from './IntroCard';
 import { ResultsStrip } from './ResultsStrip';
 
-const CONTROLS_WIDTH = 92;
+const CONTROLS_WIDTH = 88;
 const MESSAGE_HEIGHT = 68;
 
 /** The cover-screen layout: the controls stack along the right edge, for one-handed use. */

@@ -27,7 +27,7 @@ export function FileList({ heading, emptyContent }: FileListProps): ReactElement
   const listRef = useRef<FlashListRef<ImportedFile>>(null);
 
   useEffect(() => {
-    if (phase !== 'idle' && phase !== 'picking') listRef.current?.scrollToTop();
+    if (phase !== 'idle' && phase !== 'picking') listRef.current?.scrollToOffset({ offset: 0 });
   }, [phase]);
 
   return (

@@ -25,7 +25,8 @@ const DIGIT_WIDTH = 7.2;
 const SEPARATOR_WIDTH = 3.4;
 const AXIS_PADDING = 18;
 const CANDLES_LEFT = 6;
-const MINIMUM_SLOT_WIDTH = 26;
+const MINIMUM_SLOT_WIDTH = 18;
+const SLOT_PLOT_FRACTION = 0.085;
 const SLOT_MARGIN = 3;
 
 function estimateLabelWidth(label: string): number {
@@ -53,7 +54,7 @@ export function computeChartFrame({
   );
   const axisWidth = Math.ceil(Math.max(...labelWidths)) + AXIS_PADDING;
   const plotWidth = Math.floor(size.width) - axisWidth;
-  const slotWidth = Math.max(MINIMUM_SLOT_WIDTH, Math.round((2 * plotWidth) / (candleCount + 2)));
+  const slotWidth = Math.max(MINIMUM_SLOT_WIDTH, Math.round(plotWidth * SLOT_PLOT_FRACTION));
   const slotLeft = plotWidth - slotWidth - SLOT_MARGIN;
   return {
     plotWidth,

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { TIMEFRAMES } from '../candle';
+import { DAY_MS } from '../durations';
 import { locateBar, scheduleBars, TRADING_CALENDARS } from './tradingCalendar';
 
 const { futures, stocks, crypto } = TRADING_CALENDARS;
-const DAY_MS = 86_400_000;
 
 const calendarArbitrary = fc.constantFrom(futures, stocks, crypto);
 const startMsArbitrary = fc

@@ -1,4 +1,5 @@
 import { formatCandleTime, type Timeframe } from '../candle';
+import { DAY_MS, HOUR_MS } from '../durations';
 import type { RandomSource } from './randomSource';
 
 export interface TradingCalendar {
@@ -27,8 +28,6 @@ export interface ScheduledBar {
   openKind: OpenKind;
 }
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const WEEK_MS = 7 * DAY_MS;
 const EARLIEST_START_MS = Date.UTC(2010, 0, 4);
 const START_DAY_COUNT = 5 * 365;
