@@ -53,6 +53,7 @@ export function CrosshairReadout({
           <AppText
             variant={isSmall ? 'captionStrong' : 'secondaryStrong'}
             isTabular
+            allowFontScaling={false}
             numberOfLines={1}
             adjustsFontSizeToFit
             style={styles.price}

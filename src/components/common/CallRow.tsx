@@ -1,6 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import type { Call } from '../../utils/call';
 import { DIRECTION_ADJECTIVES, formatRunRatio } from '../../utils/callText';
 import { TIMEFRAME_LABELS } from '../../utils/candle';
@@ -27,6 +28,7 @@ export const CallRow = memo(function CallRow({
   isSelected,
   onPress,
 }: CallRowProps): ReactElement {
+  const { hasLargeText } = useLayout();
   const guessText = `Called ${DIRECTION_ADJECTIVES[call.guess]}`;
   const actualText = `Went ${DIRECTION_ADJECTIVES[call.actual]}`;
   const details = `${TIMEFRAME_LABELS[call.timeframe]} · ${formatElapsedTime(call.at, nowMs)}`;
@@ -54,7 +56,7 @@ export const CallRow = memo(function CallRow({
           </AppText>{' '}
           · {actualText}
         </AppText>
-        <View style={styles.details}>
+        <View style={[styles.details, hasLargeText && styles.wrappedDetails]}>
           <AppText
             variant="secondary"
             color="textMuted"
@@ -63,7 +65,7 @@ export const CallRow = memo(function CallRow({
           >
             {call.sourceName}
           </AppText>
-          <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.time}>
+          <AppText variant="secondary" color="textMuted" style={styles.time}>
             · {details}
           </AppText>
           <AppText variant="secondary" color="textMuted" style={styles.ratio}>
@@ -86,8 +88,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1, paddingLeft: SPACING.xs },
-  details: { flexDirection: 'row', gap: SPACING.xs },
+  details: { flexDirection: 'row', columnGap: SPACING.xs },
+  wrappedDetails: { flexWrap: 'wrap' },
   sourceName: { flexShrink: 1 },
-  time: { maxWidth: '55%', flexShrink: 0 },
-  ratio: { marginLeft: 'auto' },
+  time: { maxWidth: '100%', flexShrink: 0 },
+  ratio: { marginLeft: 'auto', paddingLeft: SPACING.sm },
 });

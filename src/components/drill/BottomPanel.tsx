@@ -13,7 +13,8 @@ const PANEL_HEIGHT = 256;
 const SHORT_PANEL_HEIGHT = 220;
 /** Below this width, the factual line needs a smaller margin to stay on one line. */
 const SMALL_PHONE_WIDTH = 340;
-const MAXIMUM_WINDOW_FRACTION = 0.58;
+/** Large text grows the panel up to this fraction of the window, and then scrolls inside it. */
+const MAXIMUM_WINDOW_FRACTION = 0.45;
 
 interface BottomPanelProps {
   drill: Drill;
@@ -23,14 +24,15 @@ interface BottomPanelProps {
 /** The prompt or reveal above its controls. Its height is the same in every phase. */
 export function BottomPanel({ drill, showsResults }: BottomPanelProps): ReactElement {
   const { width, height, fontScale, isShort } = useLayout();
-  const preferredHeight = (isShort ? SHORT_PANEL_HEIGHT : PANEL_HEIGHT) * Math.max(1, fontScale);
+  const baseHeight = isShort ? SHORT_PANEL_HEIGHT : PANEL_HEIGHT;
+  const scaledHeight = Math.min(baseHeight * fontScale, height * MAXIMUM_WINDOW_FRACTION);
   return (
     <View
       style={[
         styles.panel,
         isShort && styles.shortPanel,
         width < SMALL_PHONE_WIDTH && styles.smallPhonePanel,
-        { height: Math.min(preferredHeight, height * MAXIMUM_WINDOW_FRACTION) },
+        { height: Math.max(baseHeight, scaledHeight) },
       ]}
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

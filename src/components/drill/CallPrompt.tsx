@@ -10,16 +10,19 @@ import { ReviewOnlyNotice } from './ReviewOnlyNotice';
 export function CallPrompt(): ReactElement {
   const threshold = useAppState((state) => state.settings.threshold);
   const isReviewOnly = useAppState((state) => !canMakeCall(state.entitlement));
-  const { kind, isNarrow } = useLayout();
+  const { kind, isNarrow, isShort, hasLargeText } = useLayout();
   if (isReviewOnly) return <ReviewOnlyNotice />;
+  const hasRoomForRule = !hasLargeText || (!isShort && kind !== 'folded');
   return (
     <View style={styles.prompt}>
       <AppText role="heading" variant={isNarrow || kind === 'folded' ? 'label' : 'heading'}>
         How will it expand off the open?
       </AppText>
-      <AppText variant="secondary" color="textMuted">
-        {describeGradingRule(threshold)}
-      </AppText>
+      {hasRoomForRule && (
+        <AppText variant="secondary" color="textMuted">
+          {describeGradingRule(threshold)}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -34,7 +34,7 @@ function DrillContent(): ReactElement {
       <DrillHeader />
       <View style={styles.chartPane}>
         <DrillChart drill={drill} />
-        <IntroCard />
+        <IntroCard drill={drill} />
       </View>
     </View>
   );

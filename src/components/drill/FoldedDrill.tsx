@@ -28,7 +28,7 @@ export function FoldedDrill({ drill }: { drill: Drill }): ReactElement {
           {drill.phase === 'reveal' && <RevealColumn call={drill.call} candle={drill.candle} />}
           <DrillControls phase={drill.phase} isStacked />
         </View>
-        <IntroCard />
+        <IntroCard drill={drill} />
       </View>
       <View style={styles.footer}>
         <View style={{ height: MESSAGE_HEIGHT * fontScale }}>

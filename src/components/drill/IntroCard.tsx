@@ -1,29 +1,43 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import type { Drill } from '../../hooks/useDrill';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { createStylesHook } from '../../hooks/useTheme';
 import { updateSettings } from '../../services/settings';
+import { computePriceRange } from '../../utils/chart/priceScale';
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { GradingDiagram } from '../common/GradingDiagram';
 import { IconButton } from '../common/IconButton';
 
+function isOpenInUpperHalf({ series, candle }: Drill, contextLength: number): boolean {
+  const { minimum, maximum } = computePriceRange(
+    series.closedCandles.slice(-contextLength),
+    candle.o,
+    series.priceDecimals,
+  );
+  return candle.o > (minimum + maximum) / 2;
+}
+
 /** Explains the grading rule over the chart, until it is dismissed or the first call is made. */
-export function IntroCard(): ReactElement | null {
+export function IntroCard({ drill }: { drill: Drill }): ReactElement | null {
   const styles = useStyles();
   const runtime = useRuntime();
-  const { isShort } = useLayout();
+  const { kind, isShort } = useLayout();
   const threshold = useAppState((state) => state.settings.threshold);
+  const contextLength = useAppState((state) => state.settings.contextLen);
   const isVisible = useAppState(
     (state) => !state.settings.isIntroDismissed && state.callChunks.length === 0,
   );
   if (!isVisible) return null;
 
+  // The card avoids the open line that it describes, but never covers the folded layout's buttons.
+  const isAtBottom = kind !== 'folded' && isOpenInUpperHalf(drill, contextLength);
   return (
-    <View style={styles.overlay}>
+    <View style={[styles.overlay, isAtBottom && styles.bottomOverlay]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Card style={styles.card}>
           <View style={styles.header}>
@@ -49,12 +63,12 @@ export function IntroCard(): ReactElement | null {
 
 const useStyles = createStylesHook((colors) => ({
   overlay: { position: 'absolute', left: 0, right: 0, maxHeight: '100%' },
-  content: { padding: SPACING.lg, paddingTop: SPACING.xs },
+  bottomOverlay: { bottom: 0 },
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   card: {
     gap: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.border,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)',
   },
   header: {
     flexDirection: 'row',

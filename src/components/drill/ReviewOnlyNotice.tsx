@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useRuntime } from '../../hooks/useRuntime';
 import { showSheet } from '../../services/notices';
 import { SPACING } from '../../utils/theme';
@@ -8,9 +9,10 @@ import { Button } from '../common/Button';
 
 export function ReviewOnlyNotice(): ReactElement {
   const runtime = useRuntime();
+  const { hasLargeText } = useLayout();
   return (
-    <View style={styles.notice}>
-      <View style={styles.text}>
+    <View style={hasLargeText ? styles.stackedNotice : styles.notice}>
+      <View style={!hasLargeText && styles.text}>
         <AppText role="heading" variant="label">
           Review-only mode
         </AppText>
@@ -25,5 +27,6 @@ export function ReviewOnlyNotice(): ReactElement {
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedNotice: { gap: SPACING.sm },
   text: { flex: 1, gap: 2 },
 });

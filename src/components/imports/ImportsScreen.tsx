@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { dismissImportResult } from '../../services/importFlow';
@@ -30,7 +30,9 @@ function SplitContent(): ReactElement {
       }
       right={
         hasFiles ? (
-          <FileList />
+          <View style={styles.filePane}>
+            <FileList />
+          </View>
         ) : (
           <ScrollView contentContainerStyle={styles.emptyPane}>
             <ImportNotice />
@@ -69,5 +71,6 @@ export function ImportsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   emptyPane: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
+  filePane: { flex: 1, paddingTop: SPACING.sm },
   guide: { paddingHorizontal: SPACING.lg },
 });

@@ -72,7 +72,9 @@ function OverlayOptions(): ReactElement {
         label="Show overlays"
         values={OVERLAY_MODES}
         selectedValue={mode}
-        formatValue={(value) => MODE_TEXTS[value].label}
+        formatValue={(value) =>
+          hasLargeText && value === 'afterCall' ? 'After' : MODE_TEXTS[value].label
+        }
         onChange={(overlayMode) => updateSettings(runtime, { overlayMode })}
       />
       <AppText variant="secondary" color="textMuted" style={styles.note}>

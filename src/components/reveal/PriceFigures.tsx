@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import type { Candle } from '../../utils/candle';
 import { formatNumber } from '../../utils/numberFormat';
@@ -20,8 +20,7 @@ interface PriceFigureProps {
   price: string;
   color?: ColorName;
   isSmall?: boolean;
-  /** Puts the label beside the price, in half of the parent's width. */
-  isInline?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function PriceFigure({
@@ -29,10 +28,10 @@ export function PriceFigure({
   price,
   color,
   isSmall = isLongPrice(price),
-  isInline,
+  style,
 }: PriceFigureProps): ReactElement {
   return (
-    <View accessible aria-label={`${label} ${price}`} style={isInline && styles.inlineFigure}>
+    <View accessible aria-label={`${label} ${price}`} style={style}>
       <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
@@ -51,7 +50,7 @@ export function PriceFigure({
 interface CandleFiguresProps {
   candle: Candle;
   priceDecimals: number;
-  /** Set if the parent is a wrapping row. Long prices in a narrow pane then form two rows of two. */
+  /** Set if the parent is a wrapping row. Long prices or large text then form two rows of two. */
   isInRow?: boolean;
 }
 
@@ -73,18 +72,17 @@ export function CandleFigures({
   }));
   const maximumLength = isNarrow ? NARROW_MAXIMUM_PRICE_LENGTH : MAXIMUM_PRICE_LENGTH;
   const isSmall = figures.some(({ price }) => price.length > maximumLength);
-  const isInline =
-    isInRow && isNarrow && !hasLargeText && figures.some(({ price }) => isLongPrice(price));
+  const isInline = isNarrow && !hasLargeText && figures.some(({ price }) => isLongPrice(price));
+  const style = isInRow && [
+    (isInline || hasLargeText) && styles.halfWidth,
+    isInline && styles.inline,
+  ];
   return figures.map((figure) => (
-    <PriceFigure key={figure.label} {...figure} isSmall={isSmall} isInline={isInline} />
+    <PriceFigure key={figure.label} {...figure} isSmall={isSmall} style={style} />
   ));
 }
 
 const styles = StyleSheet.create({
-  inlineFigure: {
-    minWidth: '45%',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
+  halfWidth: { minWidth: '45%' },
+  inline: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
 });

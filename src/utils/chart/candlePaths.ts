@@ -41,8 +41,9 @@ export function buildCandlePaths(
     const lowY = Math.round((maximum - l) * pixelsPerPrice);
     const bodyTop = Math.round((maximum - (isBullish ? c : o)) * pixelsPerPrice);
     const bodyBottom = Math.round((maximum - (isBullish ? o : c)) * pixelsPerPrice);
+    const bodyHeight = Math.max(bodyBottom - bodyTop, wickWidth);
     const wick = `M${wickLeft} ${highY}h${wickWidth}V${lowY}${closeWick}`;
-    const body = `M${wickLeft - sideWidth} ${bodyTop}h${bodyWidth}v${bodyBottom - bodyTop || 1}${closeBody}`;
+    const body = `M${wickLeft - sideWidth} ${bodyTop}h${bodyWidth}v${bodyHeight}${closeBody}`;
     if (isBullish) bullPath += wick + body;
     else bearPath += wick + body;
     x += spacing;
