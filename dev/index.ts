@@ -6,7 +6,6 @@ import { App } from '../src/components/App';
 import { DEVICE_SERVICES } from '../src/services/device/deviceServices';
 import { createFakeBilling, DEVELOPMENT_BILLING_SCRIPT } from './billing.fake';
 import { createBrowserServices } from './browser/browserServices';
-import './browser/preview.css';
 import { installPreviewStyles } from './browser/previewStyles';
 
 if (Platform.OS === 'web') installPreviewStyles();
